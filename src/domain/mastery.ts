@@ -1,0 +1,35 @@
+import { sortBy, sumBy } from "./arrays";
+import type { Subject, Topic } from "./content";
+import { listStats, type StatsByTopic } from "./question-stats";
+import type { QuestionStat } from "./records";
+
+export const MIN_SEEN_COUNT = 5;
+const WEAK_SUBJECT_COUNT = 3;
+
+export interface SubjectProgress {
+  subject: Subject;
+  questionCount: number;
+  seenCount: number;
+  mastery: number | null;
+}
+
+/** Mean of the latest scores, from 0 to 1. Null until `MIN_SEEN_COUNT` questions are seen. */
+export function computeMastery(stats: QuestionStat[]): number | null {
+  if (stats.length < MIN_SEEN_COUNT) return null;
+  return sumBy(stats, ({ lastScore }) => lastScore) / stats.length;
+}
+
+export function computeSubjectProgress(subject: Subject, topics: Topic[], statsByTopic: StatsByTopic): SubjectProgress {
+  const stats = listStats(statsByTopic, topics);
+  return {
+    subject,
+    questionCount: sumBy(topics, ({ questionCount }) => questionCount),
+    seenCount: stats.length,
+    mastery: computeMastery(stats),
+  };
+}
+
+export function selectWeakSubjects(progress: SubjectProgress[]): SubjectProgress[] {
+  const measuredSubjects = progress.filter(({ mastery }) => mastery !== null);
+  return sortBy(measuredSubjects, ({ mastery }) => mastery ?? 0).slice(0, WEAK_SUBJECT_COUNT);
+}
