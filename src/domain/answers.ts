@@ -25,6 +25,15 @@ export function findAnswer(session: Session, questionId: string): Answer | undef
   return session.answers.find((answer) => answer.questionId === questionId);
 }
 
+/** Returns the candidate's short answer, whether or not it is graded. */
+export function getTypedText(session: Session, questionId: string): string {
+  return (findAnswer(session, questionId)?.text ?? getDraft(session, questionId).text).trim();
+}
+
+export function hasCandidateInput({ answers, drafts }: Session): boolean {
+  return answers.length > 0 || Object.values(drafts).some(({ text }) => text !== "");
+}
+
 export function updateDraft<Target extends Session>(
   session: Target,
   questionId: string,
@@ -60,4 +69,8 @@ export function gradeDraft<Target extends Session>(
 /** The order depends only on the session and the question, so it needs no storage. */
 export function shuffleOptions(question: Question, sessionId: string): QuestionOption[] {
   return shuffleItems(question.options, createSeededRandom(`${question.id}:${sessionId}`));
+}
+
+export function getOptionLetter(index: number): string {
+  return "ABCDE".charAt(index);
 }

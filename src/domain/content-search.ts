@@ -10,7 +10,11 @@ export interface SearchEntry<Item> {
 }
 
 /** The leading space lets `includes(" term")` match the start of any word. */
-export function createSearchEntry<Item>(item: Item, title: string, body: string): SearchEntry<Item> {
+export function createSearchEntry<Item>(
+  item: Item,
+  title: string,
+  body: string,
+): SearchEntry<Item> {
   const normalizedTitle = ` ${normalizeText(title)}`;
   return { item, title: normalizedTitle, fullText: `${normalizedTitle} ${normalizeText(body)}` };
 }

@@ -6,9 +6,14 @@ import { abandonSession } from "./sessions";
 
 type QuestionPredicate = (questionId: string) => boolean;
 
-function upgradePracticeSession(session: PracticeSession, hasQuestion: QuestionPredicate): PracticeSession {
+function upgradePracticeSession(
+  session: PracticeSession,
+  hasQuestion: QuestionPredicate,
+): PracticeSession {
   const questionIds = session.questionIds.filter(hasQuestion);
-  const resumeIndex = session.questionIds.slice(0, getResumeIndex(session)).filter(hasQuestion).length;
+  const resumeIndex = session.questionIds
+    .slice(0, getResumeIndex(session))
+    .filter(hasQuestion).length;
   return {
     ...session,
     questionIds,
@@ -18,7 +23,11 @@ function upgradePracticeSession(session: PracticeSession, hasQuestion: QuestionP
   };
 }
 
-function upgradeMockExam(exam: MockExam, hasQuestion: QuestionPredicate, context: SessionContext): MockExam {
+function upgradeMockExam(
+  exam: MockExam,
+  hasQuestion: QuestionPredicate,
+  context: SessionContext,
+): MockExam {
   const subjectRuns = exam.subjectRuns.map((run) =>
     run.score20 === null ? { ...run, questionIds: run.questionIds.filter(hasQuestion) } : run,
   );
@@ -28,7 +37,11 @@ function upgradeMockExam(exam: MockExam, hasQuestion: QuestionPredicate, context
 }
 
 /** Removes from an in-progress session the questions that the bank no longer has. */
-export function upgradeSession(session: Session, hasQuestion: QuestionPredicate, context: SessionContext): Session {
+export function upgradeSession(
+  session: Session,
+  hasQuestion: QuestionPredicate,
+  context: SessionContext,
+): Session {
   const upgradedSession =
     session.kind === "MOCK"
       ? upgradeMockExam(session, hasQuestion, context)

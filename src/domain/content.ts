@@ -134,6 +134,12 @@ export function getCorrectOptions(question: Question): QuestionOption[] {
   return question.options.filter((option) => question.correctOptionIds.includes(option.id));
 }
 
+export function listExpectedAnswers(question: Question): string[] {
+  return question.modelAnswer === null
+    ? getCorrectOptions(question).map(({ text }) => text)
+    : [question.modelAnswer];
+}
+
 export function getPaperTopics(paper: ExamPaper, topics: Topic[]): Topic[] {
   return topics.filter((topic) => paper.sourceSubjectIds.includes(topic.subjectId));
 }

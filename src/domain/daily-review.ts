@@ -1,8 +1,8 @@
 import { sortBy, sumBy } from "./arrays";
 import { countDaysBetween, toCalendarDay, type CalendarDay } from "./calendar";
-import { getPaperTopics, type ExamBlueprint, type Question, type Topic } from "./content";
+import { getPaperTopics, type Question, type Topic } from "./content";
 import { selectPracticeQuestions } from "./practice-selection";
-import { listStats, type StatsByTopic } from "./question-stats";
+import { listStats, type StudyProgress } from "./question-stats";
 import { pickWeightedItem, type RandomSource } from "./random";
 import type { QuestionStat } from "./records";
 
@@ -11,14 +11,6 @@ export const MAX_DAILY_SIZE = 50;
 /** Without an exam date, the cap on a backlog is lower and the pace is fixed. */
 const UNDATED_MAX_DAILY_SIZE = 30;
 const UNDATED_UNSEEN_COUNT = 15;
-
-export interface DailyReviewInput {
-  blueprint: ExamBlueprint;
-  topics: Topic[];
-  statsByTopic: StatsByTopic;
-  today: CalendarDay;
-  examDay: CalendarDay | null;
-}
 
 export interface DailyReviewPlan {
   dueQuestionIds: string[];
@@ -30,7 +22,11 @@ export function countDaysUntilExam(today: CalendarDay, examDay: CalendarDay | nu
   return examDay === null || examDay < today ? null : countDaysBetween(today, examDay);
 }
 
-function listDueStats(stats: QuestionStat[], today: CalendarDay, remainingDays: number | null): QuestionStat[] {
+function listDueStats(
+  stats: QuestionStat[],
+  today: CalendarDay,
+  remainingDays: number | null,
+): QuestionStat[] {
   // From the eve of the exam, every review that is scheduled later is brought forward.
   const isFinalReview = remainingDays !== null && remainingDays <= 1;
   const dueStats = stats.filter(
@@ -39,14 +35,20 @@ function listDueStats(stats: QuestionStat[], today: CalendarDay, remainingDays: 
   return sortBy(dueStats, ({ stability }) => stability);
 }
 
-export function planDailyReview({ topics, statsByTopic, today, examDay }: DailyReviewInput): DailyReviewPlan {
+export function planDailyReview(
+  { topics, statsByTopic }: StudyProgress,
+  today: CalendarDay,
+  examDay: CalendarDay | null,
+): DailyReviewPlan {
   const stats = listStats(statsByTopic, topics);
   const remainingDays = countDaysUntilExam(today, examDay);
   const dueStats = listDueStats(stats, today, remainingDays);
   const totalUnseenCount = sumBy(topics, ({ questionCount }) => questionCount) - stats.length;
 
   const unseenPerDay =
-    remainingDays === null ? UNDATED_UNSEEN_COUNT : Math.ceil(totalUnseenCount / Math.max(1, remainingDays));
+    remainingDays === null
+      ? UNDATED_UNSEEN_COUNT
+      : Math.ceil(totalUnseenCount / Math.max(1, remainingDays));
   const maxSize = remainingDays === null ? UNDATED_MAX_DAILY_SIZE : MAX_DAILY_SIZE;
   const size = Math.min(maxSize, Math.max(MIN_DAILY_SIZE, dueStats.length + unseenPerDay));
 
@@ -61,7 +63,7 @@ function estimateErrorRate(stats: QuestionStat[]): number {
 
 /** Draws each question's topic in proportion to the weighted exam points lost on that topic. */
 export function selectUnseenQuestions(
-  { blueprint, topics, statsByTopic }: DailyReviewInput,
+  { blueprint, topics, statsByTopic }: StudyProgress,
   questionCount: number,
   loadQuestions: (topic: Topic) => Question[],
   random: RandomSource,
@@ -76,13 +78,20 @@ export function selectUnseenQuestions(
     });
   });
   for (let index = 0; index < questionCount; index += 1) {
-    const available = allocations.filter(({ topic, stats, size }) => stats.length + size < topic.questionCount);
+    const available = allocations.filter(
+      ({ topic, stats, size }) => stats.length + size < topic.questionCount,
+    );
     const allocation = pickWeightedItem(available, ({ lostPoints }) => lostPoints, random);
     if (allocation) allocation.size += 1;
   }
   return allocations
     .filter(({ size }) => size > 0)
     .flatMap(({ topic, stats, size }) =>
-      selectPracticeQuestions(loadQuestions(topic), stats, { mode: "UNSEEN", isShortOnly: false, size }, random),
+      selectPracticeQuestions(
+        loadQuestions(topic),
+        stats,
+        { mode: "UNSEEN", isShortOnly: false, size },
+        random,
+      ),
     );
 }

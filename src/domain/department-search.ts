@@ -4,7 +4,9 @@ import { normalizeText } from "./text";
 const FORMER_CORSICA_CODE = "20";
 
 function compactText(text: string): string {
-  return normalizeText(text).replace(/\bst\b/, "saint").replace(/ /g, "");
+  return normalizeText(text)
+    .replace(/\bst\b/, "saint")
+    .replace(/ /g, "");
 }
 
 function listSearchCodes({ code }: Department): string[] {
@@ -17,6 +19,9 @@ export function searchDepartments(departments: Department[], query: string): Dep
   const term = compactText(query);
   return departments.filter((department) => {
     const name = compactText(department.name);
-    return name.includes(term) || listSearchCodes(department).some((code) => (code + name).startsWith(term));
+    return (
+      name.includes(term) ||
+      listSearchCodes(department).some((code) => (code + name).startsWith(term))
+    );
   });
 }

@@ -1,6 +1,6 @@
 import { sortBy, sumBy } from "./arrays";
-import type { Subject, Topic } from "./content";
-import { listStats, type StatsByTopic } from "./question-stats";
+import type { Subject } from "./content";
+import { listStats, type StudyProgress } from "./question-stats";
 import type { QuestionStat } from "./records";
 
 export const MIN_SEEN_COUNT = 5;
@@ -19,8 +19,9 @@ export function computeMastery(stats: QuestionStat[]): number | null {
   return sumBy(stats, ({ lastScore }) => lastScore) / stats.length;
 }
 
-export function computeSubjectProgress(subject: Subject, topics: Topic[], statsByTopic: StatsByTopic): SubjectProgress {
-  const stats = listStats(statsByTopic, topics);
+export function computeSubjectProgress(subject: Subject, progress: StudyProgress): SubjectProgress {
+  const topics = progress.topics.filter(({ subjectId }) => subjectId === subject.id);
+  const stats = listStats(progress.statsByTopic, topics);
   return {
     subject,
     questionCount: sumBy(topics, ({ questionCount }) => questionCount),

@@ -1,7 +1,13 @@
 import { findAnswer, type SessionContext } from "./answers";
 import { FRENCH_SUBJECT_ID, type ExamPaper } from "./content";
 import type { MockExam, SubjectRun } from "./records";
-import { computeScore20, computeWeightedAverage, isEliminatory, isPassed, type PaperMark } from "./scoring";
+import {
+  computeScore20,
+  computeWeightedAverage,
+  isEliminatory,
+  isPassed,
+  type PaperMark,
+} from "./scoring";
 
 const SPELLING_PENALTY = 1;
 
@@ -18,7 +24,10 @@ function scoreRun(exam: MockExam, run: SubjectRun, context: SessionContext): Sub
 
   const isPenalized = exam.hasSpellingPenalty && run.paper.subjectId === FRENCH_SUBJECT_ID;
   const score20 = computeScore20(
-    answers.map(({ score, questionId }) => ({ score, points: context.getQuestion(questionId).points })),
+    answers.map(({ score, questionId }) => ({
+      score,
+      points: context.getQuestion(questionId).points,
+    })),
     isPenalized ? SPELLING_PENALTY : 0,
   );
   return { ...run, score20, eliminated: isEliminatory({ paper: run.paper, score20 }) };
@@ -42,7 +51,11 @@ export function scoreMockExam(exam: MockExam, context: SessionContext): MockExam
   };
 }
 
-export function listFailureReasons({ subjectRuns, weightedAverage, passAverage }: MockExam): FailureReason[] {
+export function listFailureReasons({
+  subjectRuns,
+  weightedAverage,
+  passAverage,
+}: MockExam): FailureReason[] {
   const eliminations = listMarks(subjectRuns)
     .filter(isEliminatory)
     .map(({ paper, score20 }) => ({ paper, missingPoints: paper.eliminatoryMark - score20 }));

@@ -1,4 +1,11 @@
-import { findAnswer, getDraft, gradeDraft, isDraftBlank, updateDraft, type SessionContext } from "./answers";
+import {
+  findAnswer,
+  getDraft,
+  gradeDraft,
+  isDraftBlank,
+  updateDraft,
+  type SessionContext,
+} from "./answers";
 import { toggleItem } from "./arrays";
 import { toTimestamp } from "./calendar";
 import type { ExamPaper, Scope } from "./content";
@@ -103,7 +110,11 @@ export function submitPaper(exam: MockExam, runIndex: number, context: SessionCo
  * Submits an expired paper. When the clock has gone back since `previousTime`, moves the deadline
  * earlier by the same amount. Returns the same object when neither applies.
  */
-export function enforceDeadline(exam: MockExam, previousTime: number, context: SessionContext): MockExam {
+export function enforceDeadline(
+  exam: MockExam,
+  previousTime: number,
+  context: SessionContext,
+): MockExam {
   const deadline = findDeadline(exam);
   if (deadline === null) return exam;
   if (context.now >= deadline) return submitPaper(exam, exam.currentSubjectIndex, context);
@@ -113,10 +124,16 @@ export function enforceDeadline(exam: MockExam, previousTime: number, context: S
 }
 
 function isEditable(exam: MockExam, questionId: string): boolean {
-  return findDeadline(exam) !== null && findCurrentRun(exam)?.questionIds.includes(questionId) === true;
+  return (
+    findDeadline(exam) !== null && findCurrentRun(exam)?.questionIds.includes(questionId) === true
+  );
 }
 
-export function editExamDraft(exam: MockExam, questionId: string, changes: Partial<Draft>): MockExam {
+export function editExamDraft(
+  exam: MockExam,
+  questionId: string,
+  changes: Partial<Draft>,
+): MockExam {
   return isEditable(exam, questionId) ? updateDraft(exam, questionId, changes) : exam;
 }
 
@@ -127,6 +144,14 @@ export function toggleFlag(exam: MockExam, questionId: string): MockExam {
 
 export function listBlankQuestionIds(exam: MockExam, run: SubjectRun): string[] {
   return run.questionIds.filter((questionId) => isDraftBlank(getDraft(exam, questionId)));
+}
+
+/** Returns the index of the furthest question with an input, or 0 for an untouched paper. */
+export function getPaperResumeIndex(exam: MockExam, run: SubjectRun): number {
+  return Math.max(
+    0,
+    run.questionIds.findLastIndex((questionId) => questionId in exam.drafts),
+  );
 }
 
 /** Short answers are assessed only after the last paper. */

@@ -24,7 +24,11 @@ function spreadAcrossTopics(questions: Question[], random: RandomSource): Questi
   return sortBy(rankedQuestions, ({ rank }) => rank).map(({ question }) => question);
 }
 
-function selectPassage(questions: Question[], exposureTimes: ExposureTimes, random: RandomSource): Question[] {
+function selectPassage(
+  questions: Question[],
+  exposureTimes: ExposureTimes,
+  random: RandomSource,
+): Question[] {
   const passageQuestions = questions.filter(({ passageId }) => passageId !== null);
   const passages = [...groupBy(passageQuestions, ({ passageId }) => passageId).values()];
   const [leastRecentPassage = []] = sortBy(shuffleItems(passages, random), (passage) =>
@@ -43,7 +47,9 @@ export function drawPaper(
   function drawQuestions(pool: Question[], type: QuestionType, count: number): Question[] {
     const candidates = pool.filter((question) => question.type === type);
     if (candidates.length < count) {
-      throw new Error(`Paper "${paper.name}" needs ${count} ${type} questions, found ${candidates.length}`);
+      throw new Error(
+        `Paper "${paper.name}" needs ${count} ${type} questions, found ${candidates.length}`,
+      );
     }
     return candidates.slice(0, count);
   }

@@ -41,7 +41,8 @@ export function selectPracticeQuestions(
     .filter(({ id }) => mode !== "UNSEEN" || !statsById.has(id))
     .filter(({ id }) => mode !== "ERRORS" || isError(statsById.get(id)));
   const shuffled = shuffleItems(groupByPassage(candidates), random).flat();
-  const ordered = mode === "WEAK" ? sortBy(shuffled, ({ id }) => getWeaknessRank(statsById.get(id))) : shuffled;
+  const ordered =
+    mode === "WEAK" ? sortBy(shuffled, ({ id }) => getWeaknessRank(statsById.get(id))) : shuffled;
   return keepPassagesTogether(ordered.slice(0, size));
 }
 
@@ -51,7 +52,9 @@ export function countPracticeQuestions(
   stats: QuestionStat[],
   { mode, isShortOnly, size }: PracticeFilter,
 ): number {
-  const totalCount = sumBy(topics, (topic) => (isShortOnly ? topic.shortQuestionCount : topic.questionCount));
+  const totalCount = sumBy(topics, (topic) =>
+    isShortOnly ? topic.shortQuestionCount : topic.questionCount,
+  );
   const matchingStats = stats.filter(({ type }) => !isShortOnly || type === "SHORT");
   const countsByMode = {
     ALL: totalCount,

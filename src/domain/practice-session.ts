@@ -1,4 +1,11 @@
-import { findAnswer, getDraft, gradeDraft, isDraftBlank, updateDraft, type SessionContext } from "./answers";
+import {
+  findAnswer,
+  getDraft,
+  gradeDraft,
+  isDraftBlank,
+  updateDraft,
+  type SessionContext,
+} from "./answers";
 import { sumBy } from "./arrays";
 import { toTimestamp } from "./calendar";
 import type { Scope } from "./content";
@@ -41,7 +48,11 @@ export function getResumeIndex(session: PracticeSession): number {
 export function recordActivity(session: PracticeSession, now: number): PracticeSession {
   const elapsedMs = now - Date.parse(session.updatedAt);
   const activeMs = elapsedMs > 0 && elapsedMs <= IDLE_TIMEOUT_MS ? elapsedMs : 0;
-  return { ...session, activeDurationMs: session.activeDurationMs + activeMs, updatedAt: toTimestamp(now) };
+  return {
+    ...session,
+    activeDurationMs: session.activeDurationMs + activeMs,
+    updatedAt: toTimestamp(now),
+  };
 }
 
 function isOpen(session: PracticeSession, questionId: string): boolean {

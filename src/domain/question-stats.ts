@@ -1,19 +1,32 @@
 import { groupBy } from "./arrays";
-import { getTopicId, type Topic } from "./content";
+import { getTopicId, type ExamBlueprint, type Topic } from "./content";
 import type { Answer, QuestionStat } from "./records";
 import { scheduleReview } from "./review-schedule";
 
 export type StatsByTopic = Readonly<Record<string, QuestionStat[]>>;
 
+/** The exam, the topics and the statistics of one track and department. */
+export interface StudyProgress {
+  blueprint: ExamBlueprint;
+  topics: Topic[];
+  statsByTopic: StatsByTopic;
+}
+
 export function listStats(statsByTopic: StatsByTopic, topics: Topic[]): QuestionStat[] {
   return topics.flatMap(({ id }) => statsByTopic[id] ?? []);
 }
 
-export function groupByTopic<Item extends { questionId: string }>(items: Item[]): Map<string, Item[]> {
+export function groupByTopic<Item extends { questionId: string }>(
+  items: Item[],
+): Map<string, Item[]> {
   return groupBy(items, ({ questionId }) => getTopicId(questionId));
 }
 
-function applyAnswer(stats: QuestionStat[], answer: Answer, activeSessionIds: string[]): QuestionStat[] {
+function applyAnswer(
+  stats: QuestionStat[],
+  answer: Answer,
+  activeSessionIds: string[],
+): QuestionStat[] {
   const previous = stats.find(({ questionId }) => questionId === answer.questionId);
   const countedSessionIds = previous?.countedSessionIds ?? [];
   if (answer.skipped || countedSessionIds.includes(answer.sessionId)) return stats;
@@ -27,7 +40,10 @@ function applyAnswer(stats: QuestionStat[], answer: Answer, activeSessionIds: st
     lastScore: answer.score,
     lastSeenAt: answer.answeredAt,
     ...scheduleReview(previous, answer),
-    countedSessionIds: [...countedSessionIds.filter((id) => activeSessionIds.includes(id)), answer.sessionId],
+    countedSessionIds: [
+      ...countedSessionIds.filter((id) => activeSessionIds.includes(id)),
+      answer.sessionId,
+    ],
   };
   return [...stats.filter((other) => other !== previous), stat];
 }
@@ -36,7 +52,11 @@ function applyAnswer(stats: QuestionStat[], answer: Answer, activeSessionIds: st
  * Idempotent for the sessions in `activeSessionIds`, because a session answers a question at most
  * once. Returns the same array when every answer is blank or already counted.
  */
-export function applyAnswers(stats: QuestionStat[], answers: Answer[], activeSessionIds: string[]): QuestionStat[] {
+export function applyAnswers(
+  stats: QuestionStat[],
+  answers: Answer[],
+  activeSessionIds: string[],
+): QuestionStat[] {
   return answers.reduce((result, answer) => applyAnswer(result, answer, activeSessionIds), stats);
 }
 

@@ -152,7 +152,14 @@ export const bookmarkSchema = z.object({
 });
 export type Bookmark = z.infer<typeof bookmarkSchema>;
 
-export const AMOUNT_FIELDS = ["pickupCharge", "rateA", "rateB", "rateC", "rateD", "hourlyRate"] as const;
+export const AMOUNT_FIELDS = [
+  "pickupCharge",
+  "rateA",
+  "rateB",
+  "rateC",
+  "rateD",
+  "hourlyRate",
+] as const;
 export const TIME_FIELDS = ["nightStart", "nightEnd"] as const;
 
 export const localFaresSchema = z.object({

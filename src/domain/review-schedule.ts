@@ -4,7 +4,11 @@ import { addCalendarDays, countDaysBetween, toCalendarDay } from "./calendar";
 import type { Answer, QuestionStat } from "./records";
 
 // Below the default retention of 0.9, so that reviews leave room for a large bank of unseen questions.
-const scheduler = fsrs({ request_retention: 0.85, maximum_interval: 180, enable_short_term: false });
+const scheduler = fsrs({
+  request_retention: 0.85,
+  maximum_interval: 180,
+  enable_short_term: false,
+});
 
 type ReviewSchedule = Pick<QuestionStat, "stability" | "difficulty" | "dueDay">;
 

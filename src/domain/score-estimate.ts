@@ -1,6 +1,6 @@
 import { sortBy, sumBy } from "./arrays";
-import { getPaperTopics, type ExamBlueprint, type ExamPaper, type QuestionType, type Topic } from "./content";
-import { listStats, type StatsByTopic } from "./question-stats";
+import { getPaperTopics, type ExamPaper, type QuestionType } from "./content";
+import { listStats, type StudyProgress } from "./question-stats";
 import type { QuestionStat } from "./records";
 import { computeScore20, computeWeightedAverage } from "./scoring";
 
@@ -50,14 +50,23 @@ function estimatePaper(paper: ExamPaper, stats: QuestionStat[]): PaperEstimate {
 
   const missingShortAnswerCount = Math.max(0, paper.shortQuestionCount - shortScores.length);
   const missingChoiceCount = Math.max(0, requiredCount / 2 - choiceScores.length);
-  const missingAnswerCount = Math.max(requiredCount - stats.length, missingShortAnswerCount + missingChoiceCount);
+  const missingAnswerCount = Math.max(
+    requiredCount - stats.length,
+    missingShortAnswerCount + missingChoiceCount,
+  );
   const estimate = { paper, missingAnswerCount, missingShortAnswerCount };
   if (missingAnswerCount > 0) return { ...estimate, score20: null, isAtRisk: false };
 
   const score20 = computeScore20(
     [
-      { score: computeMean(choiceScores), points: choiceQuestionCount * paper.multipleChoicePoints },
-      { score: computeMean(shortScores), points: paper.shortQuestionCount * paper.shortAnswerPoints },
+      {
+        score: computeMean(choiceScores),
+        points: choiceQuestionCount * paper.multipleChoicePoints,
+      },
+      {
+        score: computeMean(shortScores),
+        points: paper.shortQuestionCount * paper.shortAnswerPoints,
+      },
     ],
     0,
   );
@@ -65,11 +74,13 @@ function estimatePaper(paper: ExamPaper, stats: QuestionStat[]): PaperEstimate {
 }
 
 /** Uses recent first attempts only: repeats would inflate the mark, and real papers are unseen. */
-export function estimateScore(blueprint: ExamBlueprint, topics: Topic[], statsByTopic: StatsByTopic): ScoreEstimate {
+export function estimateScore({ blueprint, topics, statsByTopic }: StudyProgress): ScoreEstimate {
   const papers = blueprint.subjects.map((paper) =>
     estimatePaper(paper, listStats(statsByTopic, getPaperTopics(paper, topics))),
   );
-  const marks = papers.flatMap(({ paper, score20 }) => (score20 === null ? [] : { paper, score20 }));
+  const marks = papers.flatMap(({ paper, score20 }) =>
+    score20 === null ? [] : { paper, score20 },
+  );
   return {
     papers,
     average: marks.length === papers.length ? computeWeightedAverage(marks) : null,

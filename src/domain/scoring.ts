@@ -22,7 +22,10 @@ export function scoreMultipleChoiceAnswer(question: Question, selectedOptionIds:
   return isExactMatch ? 1 : 0;
 }
 
-export function suggestSelfAssessment(tickedCount: number, keyPointCount: number): SelfAssessmentScore {
+export function suggestSelfAssessment(
+  tickedCount: number,
+  keyPointCount: number,
+): SelfAssessmentScore {
   if (tickedCount === 0) return 0;
   return tickedCount === keyPointCount ? 1 : 0.5;
 }
@@ -40,7 +43,10 @@ export function isEliminatory({ paper, score20 }: PaperMark): boolean {
 
 /** Sums integer hundredths, so that floating-point error cannot move an average across 10. */
 export function computeWeightedAverage(marks: PaperMark[]): number {
-  const hundredths = sumBy(marks, ({ paper, score20 }) => Math.round(score20 * 100) * paper.coefficient);
+  const hundredths = sumBy(
+    marks,
+    ({ paper, score20 }) => Math.round(score20 * 100) * paper.coefficient,
+  );
   return Math.round(hundredths / sumBy(marks, ({ paper }) => paper.coefficient)) / 100;
 }
 

@@ -1,6 +1,6 @@
 import { sortBy } from "./arrays";
 import { computePracticeScore, listReachedQuestionIds } from "./practice-session";
-import type { Session, SessionSummary } from "./records";
+import type { MockExam, PracticeSession, Session, SessionSummary } from "./records";
 
 export function isInProgress(session: Session): boolean {
   return session.status === "IN_PROGRESS";
@@ -11,7 +11,9 @@ export function abandonSession<Target extends Session>(session: Target): Target 
 }
 
 /** At most one session with a given key is in progress. */
-export function getExclusivityKey(session: Session): string {
+export function getExclusivityKey(
+  session: Pick<MockExam, "kind"> | Pick<PracticeSession, "kind" | "track" | "subjectId" | "mode">,
+): string {
   if (session.kind === "MOCK") return session.kind;
   return `${session.track}:${session.subjectId ?? session.mode}`;
 }

@@ -44,9 +44,10 @@ function requireItem<Item>(item: Item | undefined, description: string): Item {
   return item;
 }
 
-/** `find*` methods return undefined for an unknown id; `get*` methods throw. */
+/** `find*` methods tolerate an unknown id; `get*` methods throw. */
 export class QuestionBank {
   readonly catalog: Catalog;
+  private questionIds: Set<string> | undefined;
 
   constructor(private readonly manifest: ContentManifest) {
     this.catalog = manifest.catalog;
@@ -58,7 +59,8 @@ export class QuestionBank {
 
   getSubject(subjectId: SubjectId, tracks: Track[]): Subject {
     const subject = this.catalog.subjects.find(
-      (candidate) => candidate.id === subjectId && candidate.tracks.some((track) => tracks.includes(track)),
+      (candidate) =>
+        candidate.id === subjectId && candidate.tracks.some((track) => tracks.includes(track)),
     );
     return requireItem(subject, `subject "${subjectId}" for tracks "${tracks.join()}"`);
   }
@@ -85,16 +87,26 @@ export class QuestionBank {
     return this.listTopics(scope).filter((topic) => topic.subjectId === subjectId);
   }
 
+  findTopic(topicId: string): Topic | undefined {
+    return this.catalog.topics.find(({ id }) => id === topicId);
+  }
+
   getTopic(topicId: string): Topic {
-    return requireItem(this.catalog.topics.find(({ id }) => id === topicId), `topic "${topicId}"`);
+    return requireItem(this.findTopic(topicId), `topic "${topicId}"`);
   }
 
   listQuestions(topics: Topic[]): Question[] {
     return topics.flatMap(({ id }) => this.manifest.questionLoaders[id]?.() ?? []);
   }
 
-  listQuestionIds(): string[] {
-    return this.manifest.loadQuestionIds();
+  /** Reads the list of ids, not the question files. */
+  hasQuestion(questionId: string): boolean {
+    this.questionIds ??= new Set(this.manifest.loadQuestionIds());
+    return this.questionIds.has(questionId);
+  }
+
+  findQuestions(questionIds: string[]): Question[] {
+    return questionIds.flatMap((questionId) => this.findQuestion(questionId) ?? []);
   }
 
   findQuestion(questionId: string): Question | undefined {
@@ -112,7 +124,10 @@ export class QuestionBank {
 
   getPassage(passageId: string): Passage {
     const passages = this.manifest.passageLoaders[getTopicId(passageId)]?.();
-    return requireItem(passages?.find(({ id }) => id === passageId), `passage "${passageId}"`);
+    return requireItem(
+      passages?.find(({ id }) => id === passageId),
+      `passage "${passageId}"`,
+    );
   }
 
   getImage(imageId: string): QuestionImage {

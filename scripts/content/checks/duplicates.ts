@@ -1,7 +1,8 @@
 import { groupBy } from "@/domain/arrays";
-import { getCorrectOptions, type Question } from "@/domain/content";
+import { listExpectedAnswers, type Question } from "@/domain/content";
 import { normalizeText } from "@/domain/text";
 
+import { isGeneratedQuestion } from "../departments/question-builders";
 import type { Violation } from "./violation";
 
 /** Jaccard index, over the words of the stem and the answer, from which questions are duplicates. */
@@ -14,7 +15,7 @@ interface Fingerprint {
 }
 
 function createFingerprint(question: Question): Fingerprint {
-  const answer = question.modelAnswer ?? getCorrectOptions(question).map(({ text }) => text).join(" ");
+  const answer = listExpectedAnswers(question).join(" ");
   const words = new Set(normalizeText(`${question.stem} ${answer}`).split(" "));
   return { question, stem: normalizeText(question.stem), words };
 }
@@ -26,10 +27,11 @@ function computeSimilarity(left: Set<string>, right: Set<string>): number {
 }
 
 function isDuplicate(left: Fingerprint, right: Fingerprint): boolean {
-  return (
-    left.question.tracks.some((track) => right.question.tracks.includes(track)) &&
-    (left.stem === right.stem || computeSimilarity(left.words, right.words) >= SIMILARITY_THRESHOLD)
-  );
+  if (!left.question.tracks.some((track) => right.question.tracks.includes(track))) return false;
+  if (left.stem === right.stem) return true;
+  // Generated questions share the words of their form by design.
+  if (isGeneratedQuestion(left.question) && isGeneratedQuestion(right.question)) return false;
+  return computeSimilarity(left.words, right.words) >= SIMILARITY_THRESHOLD;
 }
 
 function findNearDuplicates(questions: Question[]): Violation[] {

@@ -1,0 +1,82 @@
+import { z } from "zod";
+
+import { groupBy, splitIntoChunks } from "@/domain/arrays";
+import { belongsInHistory, isInProgress, summarizeSession } from "@/domain/sessions";
+
+import type { ShardContent } from "./generations";
+import type { ShardStore } from "./shard-store";
+import {
+  ACTIVE_SESSION_IDS,
+  BOOKMARKS,
+  DRAWS,
+  getShard,
+  HISTORY,
+  LOCAL_FARES,
+  PROFILE,
+  SESSIONS,
+  STATS,
+  type Collection,
+} from "./shards";
+
+/** All of a candidate's data. The history and the active index are derived from `sessions`. */
+export const snapshotSchema = z.object({
+  profile: PROFILE.schema,
+  localFares: z.array(LOCAL_FARES.schema),
+  bookmarks: z.array(BOOKMARKS.schema),
+  stats: z.array(STATS.schema),
+  draws: z.array(DRAWS.schema),
+  sessions: z.array(SESSIONS.schema),
+});
+export type Snapshot = z.infer<typeof snapshotSchema>;
+
+const READ_BATCH_SIZE = 200;
+
+export async function readCollection<Item>(
+  shards: ShardStore,
+  collection: Collection<Item>,
+): Promise<Item[]> {
+  const batches: Item[][] = [];
+  for (const partitions of splitIntoChunks(
+    await shards.listPartitions(collection),
+    READ_BATCH_SIZE,
+  )) {
+    batches.push(await shards.readPartitions(collection, partitions));
+  }
+  return batches.flat();
+}
+
+export async function readSnapshot(
+  shards: ShardStore,
+  profile: Snapshot["profile"],
+): Promise<Snapshot> {
+  return {
+    profile,
+    localFares: await shards.readShard(LOCAL_FARES),
+    bookmarks: await readCollection(shards, BOOKMARKS),
+    stats: await readCollection(shards, STATS),
+    draws: await readCollection(shards, DRAWS),
+    sessions: await readCollection(shards, SESSIONS),
+  };
+}
+
+function partitionRecords<Item>(collection: Collection<Item>, records: Item[]): ShardContent[] {
+  return [...groupBy(records, collection.getPartition)].map(([partition, partitionRecords]) => ({
+    name: getShard(collection, partition).name,
+    records: partitionRecords,
+  }));
+}
+
+export function splitSnapshot(snapshot: Snapshot): ShardContent[] {
+  const { sessions } = snapshot;
+  return [
+    ...partitionRecords(SESSIONS, sessions),
+    ...partitionRecords(HISTORY, sessions.filter(belongsInHistory).map(summarizeSession)),
+    ...partitionRecords(STATS, snapshot.stats),
+    ...partitionRecords(DRAWS, snapshot.draws),
+    ...partitionRecords(BOOKMARKS, snapshot.bookmarks),
+    { name: ACTIVE_SESSION_IDS.name, records: sessions.filter(isInProgress).map(({ id }) => id) },
+    { name: LOCAL_FARES.name, records: snapshot.localFares },
+    // Last, because its presence marks the generation as complete.
+    { name: PROFILE.name, records: [snapshot.profile] },
+  ];
+}
