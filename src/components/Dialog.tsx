@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { layout, radius, sizes, spacing, useColors } from "@/theme";
+
+import { AppText } from "./AppText";
+import { Button, type ButtonProps } from "./Button";
+import { Overlay } from "./Overlay";
+
+interface DialogProps {
+  title: string;
+  message: string;
+  actions: ButtonProps[];
+  cancelLabel?: string;
+  /** Disables every action, and dismissal, while an operation runs. */
+  isBusy?: boolean;
+  children?: ReactNode;
+  onCancel(): void;
+}
+
+export function Dialog({
+  title,
+  message,
+  actions,
+  cancelLabel = "Annuler",
+  isBusy,
+  children,
+  onCancel,
+}: DialogProps) {
+  const colors = useColors();
+  return (
+    <Overlay label={title} justifyContent="center" onClose={isBusy ? () => undefined : onCancel}>
+      <View style={[styles.dialog, { backgroundColor: colors.card }]}>
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <AppText role="heading" variant="stem">
+            {title}
+          </AppText>
+          <AppText color={colors.secondaryText}>{message}</AppText>
+          {children}
+          <View style={[layout.tightColumn, styles.actions]}>
+            {actions.map((action) => (
+              <Button key={action.label} isDisabled={isBusy} {...action} />
+            ))}
+            <Button label={cancelLabel} isOutlined isDisabled={isBusy} onPress={onCancel} />
+          </View>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: "center",
+    width: "90%",
+    maxWidth: sizes.dialogMaxWidth,
+    maxHeight: "85%",
+    borderRadius: radius.hero,
+  },
+  content: { padding: spacing.xl, gap: spacing.md },
+  actions: { marginTop: spacing.sm },
+});

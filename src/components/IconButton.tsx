@@ -1,0 +1,29 @@
+import { Pressable, StyleSheet } from "react-native";
+
+import { layout, sizes } from "@/theme";
+
+import { Icon, type IconName } from "./Icon";
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  color?: string;
+  onPress(): void;
+}
+
+export function IconButton({ icon, label, color, onPress }: IconButtonProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [layout.centered, styles.button, pressed && layout.pressedDim]}
+    >
+      <Icon name={icon} size={sizes.largeIcon} color={color} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: sizes.touchTarget, height: sizes.touchTarget },
+});
