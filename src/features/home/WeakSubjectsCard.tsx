@@ -1,0 +1,72 @@
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { IconTile } from "@/components/IconTile";
+import { RowContent } from "@/components/ListRow";
+import { MasteryText } from "@/components/MasteryText";
+import { ProgressBar } from "@/components/ProgressBar";
+import { SubjectIcon } from "@/components/SubjectIcon";
+import { MIN_SEEN_COUNT, selectWeakSubjects, type SubjectProgress } from "@/domain/mastery";
+import { useStackNavigation } from "@/lib/navigation";
+import { useSubjectProgress } from "@/store/use-progress";
+import { layout, sizes, spacing, useColors } from "@/theme";
+
+function WeakSubjectRow({ subject, mastery }: SubjectProgress) {
+  const colors = useColors();
+  const navigation = useStackNavigation();
+  return (
+    <Pressable
+      role="button"
+      onPress={() =>
+        navigation.navigate("PracticeSetup", { subjectId: subject.id, filter: { mode: "WEAK" } })
+      }
+      style={({ pressed }) => [layout.row, styles.row, pressed && layout.pressedDim]}
+    >
+      <SubjectIcon subjectId={subject.id} />
+      <View style={styles.details}>
+        <View style={layout.tightRow}>
+          <AppText variant="strong" style={layout.fill}>
+            {subject.name}
+          </AppText>
+          <MasteryText mastery={mastery} subjectId={subject.id} />
+        </View>
+        <ProgressBar ratio={mastery ?? 0} color={colors.subjects[subject.id]} />
+      </View>
+      <Icon name="chevron-forward" size={sizes.smallIcon} />
+    </Pressable>
+  );
+}
+
+export function WeakSubjectsCard() {
+  const subjectProgress = useSubjectProgress();
+  const weakSubjects = selectWeakSubjects(subjectProgress);
+  const hasStarted = subjectProgress.some(({ seenCount }) => seenCount > 0);
+  return (
+    <Card>
+      <AppText role="heading" variant="heading">
+        Points faibles
+      </AppText>
+      {weakSubjects.map((progress) => (
+        <WeakSubjectRow key={progress.subject.id} {...progress} />
+      ))}
+      {weakSubjects.length === 0 && (
+        <RowContent
+          leading={<IconTile icon="stats-chart" />}
+          title={
+            hasStarted
+              ? "Continuez pour voir votre progression"
+              : "Commencez un entraînement pour voir votre progression"
+          }
+          subtitle={`Une matière apparaît ici après ${MIN_SEEN_COUNT} réponses.`}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget },
+  details: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { PressableCard } from "@/components/Card";
+import { Icon, type IconName } from "@/components/Icon";
+import { layout, radius, sizes, spacing, useColors, type ToneName } from "@/theme";
+
+export type OptionState =
+  "UNSELECTED" | "SELECTED" | "CORRECT" | "MISSED" | "INCORRECT" | "NEUTRAL";
+
+const APPEARANCES: Record<
+  OptionState,
+  { tone?: ToneName; icon?: IconName; isChecked: boolean; verdict?: string }
+> = {
+  UNSELECTED: { icon: "square-outline", isChecked: false },
+  SELECTED: { tone: "brand", icon: "checkbox", isChecked: true },
+  CORRECT: { tone: "correct", icon: "checkmark-circle", isChecked: true, verdict: "bonne réponse" },
+  MISSED: {
+    tone: "correct",
+    icon: "checkmark-circle-outline",
+    isChecked: false,
+    verdict: "bonne réponse",
+  },
+  INCORRECT: {
+    tone: "incorrect",
+    icon: "close-circle",
+    isChecked: true,
+    verdict: "mauvaise réponse",
+  },
+  NEUTRAL: { isChecked: false },
+};
+
+interface OptionCardProps {
+  letter: string;
+  text: string;
+  state: OptionState;
+  /** Undefined once the question is corrected. */
+  onPress?(): void;
+}
+
+export function OptionCard({ letter, text, state, onPress }: OptionCardProps) {
+  const colors = useColors();
+  const { tone, icon, isChecked, verdict } = APPEARANCES[state];
+  const letterTone = isChecked && tone ? colors[tone] : undefined;
+  return (
+    <PressableCard
+      role="checkbox"
+      aria-label={verdict ? `${text}, ${verdict}` : text}
+      aria-checked={isChecked}
+      disabled={!onPress}
+      tone={tone}
+      isEmphasized={isChecked}
+      onPress={onPress}
+      style={[layout.row, styles.card]}
+    >
+      <View
+        style={[
+          layout.centered,
+          styles.letter,
+          { backgroundColor: letterTone?.base ?? colors.muted },
+        ]}
+      >
+        <AppText variant="strongCaption" color={letterTone?.onBase ?? colors.secondaryText}>
+          {letter}
+        </AppText>
+      </View>
+      <AppText variant="strong" style={layout.fill}>
+        {text}
+      </AppText>
+      <View style={styles.icon}>
+        {icon && <Icon name={icon} color={tone && colors[tone].text} />}
+      </View>
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: sizes.row, paddingVertical: spacing.sm },
+  letter: { minWidth: sizes.badge, minHeight: sizes.badge, borderRadius: radius.badge },
+  icon: { width: sizes.icon },
+});

@@ -1,0 +1,22 @@
+import { StyleSheet, View } from "react-native";
+import { SvgXml } from "react-native-svg";
+
+import type { QuestionImage } from "@/domain/content";
+import { FIXED_COLORS, radius, sizes, spacing } from "@/theme";
+
+export function SignImage({ image }: { image: QuestionImage }) {
+  return (
+    <View accessible role="img" aria-label={image.description} style={styles.frame}>
+      <SvgXml xml={image.svg} width={sizes.sign} height={sizes.sign} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignSelf: "center",
+    padding: spacing.sm,
+    borderRadius: radius.card,
+    backgroundColor: FIXED_COLORS.signBackground,
+  },
+});
