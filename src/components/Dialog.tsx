@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { layout, radius, sizes, spacing, useColors } from "@/theme";
+import { radius, sizes, spacing, useColors } from "@/theme";
 
 import { AppText } from "./AppText";
 import { Button, type ButtonProps } from "./Button";
 import { Overlay } from "./Overlay";
+import { TapGuard } from "./TapGuard";
 
 interface DialogProps {
   title: string;
@@ -37,12 +38,12 @@ export function Dialog({
           </AppText>
           <AppText color={colors.secondaryText}>{message}</AppText>
           {children}
-          <View style={[layout.tightColumn, styles.actions]}>
+          <TapGuard step={title}>
             {actions.map((action) => (
               <Button key={action.label} isDisabled={isBusy} {...action} />
             ))}
             <Button label={cancelLabel} isOutlined isDisabled={isBusy} onPress={onCancel} />
-          </View>
+          </TapGuard>
         </ScrollView>
       </View>
     </Overlay>
@@ -57,6 +58,5 @@ const styles = StyleSheet.create({
     maxHeight: "85%",
     borderRadius: radius.hero,
   },
-  content: { padding: spacing.xl, gap: spacing.md },
-  actions: { marginTop: spacing.sm },
+  content: { padding: spacing.xl, gap: spacing.lg },
 });

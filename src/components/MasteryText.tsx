@@ -4,13 +4,14 @@ import { useColors } from "@/theme";
 
 import { AppText } from "./AppText";
 
-export function MasteryText({
-  mastery,
-  subjectId,
-}: {
+interface MasteryTextProps {
   mastery: number | null;
   subjectId: SubjectId;
-}) {
+  /** Subject colours lack contrast on the tint of a selected row. */
+  isSelected?: boolean;
+}
+
+export function MasteryText({ mastery, subjectId, isSelected }: MasteryTextProps) {
   const colors = useColors();
   if (mastery === null)
     return (
@@ -19,7 +20,7 @@ export function MasteryText({
       </AppText>
     );
   return (
-    <AppText variant="heading" color={colors.subjects[subjectId]}>
+    <AppText variant="heading" color={isSelected ? colors.brand.text : colors.subjects[subjectId]}>
       {formatPercentage(mastery)}
     </AppText>
   );

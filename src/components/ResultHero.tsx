@@ -5,10 +5,13 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-na
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useIsNarrowScreen } from "@/hooks/use-screen-size";
 import { durations, layout, radius, sizes, useColors, type ToneName } from "@/theme";
+import type { MascotPose } from "@/theme/mascot";
 
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { Mascot } from "./Mascot";
+
+const POSES: Partial<Record<ToneName, MascotPose>> = { correct: "celebrating", brand: "happy" };
 
 interface ResultHeroProps {
   tone: ToneName;
@@ -43,7 +46,7 @@ export function ResultHero({ tone, title, score, children }: ResultHeroProps) {
           )}
         </View>
         <Animated.View style={animatedScale}>
-          <Mascot pose={tone === "correct" ? "celebrating" : "thinking"} size={mascotSize} />
+          <Mascot pose={POSES[tone] ?? "thinking"} size={mascotSize} />
         </Animated.View>
       </View>
       {children}

@@ -1,6 +1,7 @@
+import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
-import { layout, radius, sizes, spacing, textVariants, useColors } from "@/theme";
+import { inputText, layout, radius, sizes, spacing, useColors } from "@/theme";
 
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -14,12 +15,16 @@ interface SearchFieldProps {
 
 export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View
       style={[
         layout.tightRow,
         styles.field,
-        { backgroundColor: colors.card, borderColor: colors.outline },
+        {
+          backgroundColor: colors.card,
+          borderColor: isFocused ? colors.brand.base : colors.outline,
+        },
       ]}
     >
       <Icon name="search" />
@@ -31,6 +36,8 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={[styles.input, { color: colors.text }]}
       />
       {inputProps.value !== "" && (
@@ -56,7 +63,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touchTarget,
-    fontFamily: textVariants.body.fontFamily,
-    fontSize: textVariants.body.fontSize,
+    ...inputText,
   },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { formatNumber } from "@/domain/french-numbers";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { radius, sizes, spacing, textVariants, useColors } from "@/theme";
+import { inputText, radius, sizes, spacing, useColors } from "@/theme";
 
 import { AppText } from "./AppText";
 import { RevealViewContext, type ViewInstance } from "./ScrollArea";
@@ -75,8 +75,7 @@ export function TextField({ label, error, onBlur, ...inputProps }: TextFieldProp
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   input: {
-    fontFamily: textVariants.body.fontFamily,
-    fontSize: textVariants.body.fontSize,
+    ...inputText,
     minHeight: sizes.touchTarget,
     padding: spacing.md,
     borderWidth: sizes.border,

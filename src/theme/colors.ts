@@ -150,7 +150,7 @@ export const FIXED_COLORS = {
   heroPill: "rgba(10, 22, 74, 0.4)",
   backdrop: "rgba(9, 12, 26, 0.6)",
   /** Road signs have black pictograms and need a light background. */
-  signBackground: "#F1F3F8",
+  signBackground: "#FFFFFF",
 } as const;
 
 /** Returns a `#RRGGBB` colour at 13 % opacity. */

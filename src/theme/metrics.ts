@@ -18,7 +18,7 @@ export const sizes = {
   mascot: 116,
   largeMascot: 168,
   sign: 152,
-  chart: 150,
+  chart: 168,
   dialogMaxWidth: 420,
   contentMaxWidth: 640,
 } as const;

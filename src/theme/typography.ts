@@ -22,4 +22,12 @@ export const textVariants = {
   smallButton: { ...upperCase, fontSize: 13, lineHeight: 18, letterSpacing: 0.2 },
 } as const;
 
+/** No line height, which misplaces the caret on iOS. Fields draw their own focus border. */
+export const inputText = {
+  fontFamily: fonts.semiBold,
+  fontSize: textVariants.body.fontSize,
+  outlineStyle: "solid",
+  outlineWidth: 0,
+} as const;
+
 export type TextVariant = keyof typeof textVariants;

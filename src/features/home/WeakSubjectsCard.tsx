@@ -3,8 +3,6 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
-import { IconTile } from "@/components/IconTile";
-import { RowContent } from "@/components/ListRow";
 import { MasteryText } from "@/components/MasteryText";
 import { ProgressBar } from "@/components/ProgressBar";
 import { SubjectIcon } from "@/components/SubjectIcon";
@@ -52,15 +50,22 @@ export function WeakSubjectsCard() {
         <WeakSubjectRow key={progress.subject.id} {...progress} />
       ))}
       {weakSubjects.length === 0 && (
-        <RowContent
-          leading={<IconTile icon="stats-chart" />}
-          title={
-            hasStarted
+        <View style={[layout.centered, styles.emptyState]}>
+          <View style={styles.icons}>
+            {subjectProgress.map(({ subject }) => (
+              <SubjectIcon key={subject.id} subjectId={subject.id} size={sizes.badge} />
+            ))}
+          </View>
+          <AppText variant="strong" isCentered>
+            {hasStarted
               ? "Continuez pour voir votre progression"
-              : "Commencez un entraînement pour voir votre progression"
-          }
-          subtitle={`Une matière apparaît ici après ${MIN_SEEN_COUNT} réponses.`}
-        />
+              : "Commencez un entraînement pour voir votre progression"}
+          </AppText>
+          <AppText
+            variant="caption"
+            isCentered
+          >{`Une matière apparaît ici après ${MIN_SEEN_COUNT} réponses.`}</AppText>
+        </View>
       )}
     </Card>
   );
@@ -68,5 +73,13 @@ export function WeakSubjectsCard() {
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget },
+  emptyState: { gap: spacing.sm, paddingVertical: spacing.xl },
+  icons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: spacing.xs,
+    marginBottom: spacing.sm,
+  },
   details: { flex: 1, gap: spacing.xs },
 });

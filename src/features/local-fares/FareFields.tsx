@@ -1,6 +1,10 @@
+import { StyleSheet, View } from "react-native";
+
 import { TextField } from "@/components/TextField";
 import type { FareField } from "@/domain/local-fares";
 import { AMOUNT_FIELDS, TIME_FIELDS } from "@/domain/records";
+import { useIsNarrowScreen } from "@/hooks/use-screen-size";
+import { spacing } from "@/theme";
 
 import type { FareForm } from "./use-fare-form";
 
@@ -11,11 +15,13 @@ const LABELS: Record<FareField, string> = {
   rateC: "Tarif C, par km",
   rateD: "Tarif D, par km",
   hourlyRate: "Heure d’attente",
-  nightStart: "Début du tarif de nuit",
-  nightEnd: "Fin du tarif de nuit",
+  nightStart: "Début de la nuit",
+  nightEnd: "Fin de la nuit",
 };
 
 export function FareFields({ form }: { form: FareForm }) {
+  const cellStyle = useIsNarrowScreen() ? styles.wideCell : styles.cell;
+
   function getFieldProps(field: FareField) {
     return {
       label: LABELS[field],
@@ -27,24 +33,28 @@ export function FareFields({ form }: { form: FareForm }) {
   }
 
   return (
-    <>
+    <View style={styles.grid}>
       {AMOUNT_FIELDS.map((field) => (
-        <TextField
-          key={field}
-          {...getFieldProps(field)}
-          inputMode="decimal"
-          placeholder="Prix en euros"
-        />
+        <View key={field} style={cellStyle}>
+          <TextField {...getFieldProps(field)} inputMode="decimal" placeholder="En euros" />
+        </View>
       ))}
       {TIME_FIELDS.map((field) => (
-        <TextField
-          key={field}
-          {...getFieldProps(field)}
-          keyboardType="numbers-and-punctuation"
-          autoCorrect={false}
-          placeholder="Heure, par exemple 19:30"
-        />
+        <View key={field} style={cellStyle}>
+          <TextField
+            {...getFieldProps(field)}
+            keyboardType="numbers-and-punctuation"
+            autoCorrect={false}
+            placeholder="hh:mm"
+          />
+        </View>
       ))}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+  cell: { flexGrow: 1, width: "40%" },
+  wideCell: { width: "100%" },
+});

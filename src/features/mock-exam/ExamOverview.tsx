@@ -24,7 +24,7 @@ const DESCRIPTIONS: Record<MockExamFormat, string> = {
   FULL: "Noté comme le jour de l’examen. Chaque matière a son temps, et vous pouvez faire une pause entre deux matières.",
   SINGLE: "Choisissez une matière, avec son temps et son barème officiels.",
   BRIDGE:
-    "Vous avez réussi l’écrit d’un autre de ces métiers il y a moins de trois ans ? La passerelle ne compte que ces deux matières.",
+    "Vous avez réussi l’écrit d’un autre de ces métiers il y a moins de trois ans ? La passerelle ne compte que ces deux matières. Vérifiez vos droits auprès de votre chambre de métiers.",
 };
 
 function getRowContent({

@@ -26,7 +26,7 @@ function describeQuestions({
 }: ExamPaper): string {
   const choices = `${questionCount - shortQuestionCount} QCM à ${formatCount(multipleChoicePoints, "point")}`;
   if (shortQuestionCount === 0) return choices;
-  return `${choices} et ${shortQuestionCount} réponses courtes à ${formatCount(shortAnswerPoints, "point")}`;
+  return `${choices}\n${shortQuestionCount} réponses courtes à ${formatCount(shortAnswerPoints, "point")}`;
 }
 
 function PreviousPaperNotice({ run }: { run: SubjectRun }) {

@@ -30,7 +30,7 @@ export function PracticeSubjectList({
             (id === "DEP" && department ? ` · ${department.name}` : "")
           }
           leading={<SubjectIcon subjectId={id} />}
-          trailing={<MasteryText mastery={mastery} subjectId={id} />}
+          trailing={<MasteryText mastery={mastery} subjectId={id} isSelected={id === value} />}
           isSelected={id === value}
           onPress={() => onChange(id)}
         />

@@ -1,16 +1,29 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
 import { Callout } from "@/components/Callout";
 import { EmptyState } from "@/components/EmptyState";
 import { Icon } from "@/components/Icon";
 import { List } from "@/components/List";
 import { RadioRow } from "@/components/ListRow";
 import { searchDepartments } from "@/domain/department-search";
-import { formatDepartment } from "@/lib/labels";
 import { useStackNavigation } from "@/lib/navigation";
 import { useServices } from "@/lib/services";
 import { useActions, useStoreState } from "@/store/use-store";
-import { useColors } from "@/theme";
+import { getTint, layout, radius, sizes, spacing, useColors } from "@/theme";
 
 const PARIS_ZONE_CODES = ["75", "92", "93", "94"];
+
+function CodeTile({ code }: { code: string }) {
+  const colors = useColors();
+  return (
+    <View
+      style={[layout.centered, styles.codeTile, { backgroundColor: getTint(colors.subjects.DEP) }]}
+    >
+      <AppText variant="strongCaption">{code}</AppText>
+    </View>
+  );
+}
 
 export function DepartmentList({ query }: { query: string }) {
   const colors = useColors();
@@ -33,7 +46,8 @@ export function DepartmentList({ query }: { query: string }) {
         const isSelected = item.code === profile?.departmentCode;
         return (
           <RadioRow
-            title={formatDepartment(item)}
+            title={item.name}
+            leading={<CodeTile code={item.code} />}
             trailing={isSelected && <Icon name="checkmark-circle" color={colors.brand.text} />}
             isSelected={isSelected}
             onPress={() => selectDepartment(item.code)}
@@ -42,7 +56,7 @@ export function DepartmentList({ query }: { query: string }) {
       }}
       ListHeaderComponent={
         departments.some(({ code }) => PARIS_ZONE_CODES.includes(code)) ? (
-          <Callout tone="brand" message="Pour la zone des taxis parisiens, choisissez 75 Paris." />
+          <Callout tone="brand" message="Pour la zone des taxis parisiens, choisissez 75 Paris." />
         ) : null
       }
       ListEmptyComponent={
@@ -54,3 +68,12 @@ export function DepartmentList({ query }: { query: string }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  codeTile: {
+    minWidth: sizes.tile,
+    minHeight: sizes.tile,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.badge,
+  },
+});

@@ -10,21 +10,26 @@ import { fonts, layout, sizes, spacing, textVariants, useColors } from "@/theme"
 
 import { ChartCard, type ChartFrame } from "./ChartCard";
 
-/** Leaves room above a full bar for its label. */
-const AXIS_MAXIMUM = 1.1;
+/** Leaves room above the highest bar for its label. */
+const AXIS_MARGIN_RATIO = 1.1;
+const MIN_AXIS_MAXIMUM = 0.5;
+
+interface MasteryBarProps {
+  progress: SubjectProgress;
+  centerX: number;
+  baselineY: number;
+  height: number;
+}
 
 function MasteryBar({
   progress: { subject, mastery },
   centerX,
+  baselineY,
   height,
-}: {
-  progress: SubjectProgress;
-  centerX: number;
-  height: number;
-}) {
+}: MasteryBarProps) {
   const colors = useColors();
   const barHeight = Math.max(height, spacing.xs);
-  const top = sizes.chart - spacing.xs - barHeight;
+  const top = baselineY - barHeight;
   return (
     <G>
       <Rect
@@ -75,14 +80,17 @@ export function MasteryChart({ subjectProgress }: { subjectProgress: SubjectProg
   function renderChart(frame: ChartFrame) {
     const columnWidth = frame.width / data.length;
     return (
-      <View style={styles.chart}>
+      <View>
         <BarChart
           {...frame}
           accessibilityLabel="Graphique de la maîtrise par matière"
           data={data}
           xKey="name"
           yKey="value"
-          yDomain={[0, AXIS_MAXIMUM]}
+          yDomain={[
+            0,
+            AXIS_MARGIN_RATIO * Math.max(MIN_AXIS_MAXIMUM, ...data.map(({ value }) => value)),
+          ]}
           showXAxisLabels={false}
           showYAxisLabels={false}
           showHorizontalGridLines={false}
@@ -91,6 +99,7 @@ export function MasteryChart({ subjectProgress }: { subjectProgress: SubjectProg
               <MasteryBar
                 progress={bar.raw.progress}
                 centerX={(bar.dataIndex + 0.5) * columnWidth}
+                baselineY={bar.baselineY}
                 height={bar.height}
               />
             )
@@ -115,7 +124,6 @@ export function MasteryChart({ subjectProgress }: { subjectProgress: SubjectProg
 }
 
 const styles = StyleSheet.create({
-  chart: { paddingBottom: sizes.badge },
   columns: { flexDirection: "row" },
   column: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
 });

@@ -49,7 +49,7 @@ export function OptionCard({ letter, text, state, onPress }: OptionCardProps) {
       aria-checked={isChecked}
       disabled={!onPress}
       tone={tone}
-      isEmphasized={isChecked}
+      isEmphasized
       onPress={onPress}
       style={[layout.row, styles.card]}
     >

@@ -2,11 +2,17 @@ import { StyleSheet, View } from "react-native";
 import { SvgXml } from "react-native-svg";
 
 import type { QuestionImage } from "@/domain/content";
-import { FIXED_COLORS, radius, sizes, spacing } from "@/theme";
+import { FIXED_COLORS, radius, raisedBorder, sizes, spacing, useColors } from "@/theme";
 
 export function SignImage({ image }: { image: QuestionImage }) {
+  const colors = useColors();
   return (
-    <View accessible role="img" aria-label={image.description} style={styles.frame}>
+    <View
+      accessible
+      role="img"
+      aria-label={image.description}
+      style={[styles.frame, { borderColor: colors.outline }]}
+    >
       <SvgXml xml={image.svg} width={sizes.sign} height={sizes.sign} />
     </View>
   );
@@ -14,6 +20,7 @@ export function SignImage({ image }: { image: QuestionImage }) {
 
 const styles = StyleSheet.create({
   frame: {
+    ...raisedBorder,
     alignSelf: "center",
     padding: spacing.sm,
     borderRadius: radius.card,
