@@ -1,8 +1,8 @@
 import type { Services } from "@/lib/services";
 import { QuestionBank } from "@/question-bank/question-bank";
 import { POINTER_KEY, STORAGE_FORMAT_VERSION } from "@/storage/keys";
-import { Repository } from "@/storage/repository";
 import type { Snapshot } from "@/storage/snapshot";
+import { createAppStore } from "@/store/create-app-store";
 
 import { manifest } from "../content/generated/manifest";
 import { MemoryStorage } from "../test/memory-storage";
@@ -10,12 +10,10 @@ import { buildLongestContentSession } from "./longest-content";
 import { buildSampleHistory, HISTORY_SIZES, type SampleOptions } from "./sample-history";
 
 async function seedSnapshot(services: Services, snapshot: Snapshot): Promise<Services> {
-  const repository = await Repository.open(services.storage, {
-    onFlush() {},
-    onUnreadableData() {},
-  });
-  await repository.restoreSnapshot(snapshot);
-  await repository.flushWrites();
+  const { actions } = createAppStore(services);
+  await actions.launchApp();
+  await actions.restoreBackup({ data: snapshot });
+  await actions.flushWrites();
   return services;
 }
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, Dimensions } from "react-native";
 
 import { TAP_GUARD_DURATION_MS } from "@/components/TapGuard";
 
@@ -10,7 +10,12 @@ import { StoreHarness } from "./store-harness";
 
 const appStateListeners = new Set();
 
+export function setFontScale(fontScale) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+}
+
 beforeEach(() => {
+  setFontScale(1);
   jest.useFakeTimers();
   AppState.addEventListener.mockImplementation((_, listener) => {
     appStateListeners.add(listener);

@@ -1,5 +1,7 @@
 // Usage: npm run check:content [-- <id prefix> ...]
 import { checkDuplicates } from "./checks/duplicates";
+import { checkGeneratedFiles } from "./checks/generated-files";
+import { checkPapers } from "./checks/papers";
 import { checkQuestionStructure } from "./checks/question-structure";
 import { checkReferences } from "./checks/references";
 import { checkSpelling } from "./checks/spelling";
@@ -17,6 +19,8 @@ async function checkContent(idPrefixes: string[]): Promise<void> {
     ...checkDuplicates(content.questions),
     ...checkWritingStandard(content.questions),
     ...checkSpelling(content, dictionaries),
+    ...checkPapers(content),
+    ...checkGeneratedFiles(content, dictionaries),
   ];
   const isRequested = ({ id }: Violation): boolean =>
     idPrefixes.length === 0 || idPrefixes.some((prefix) => id.startsWith(prefix));

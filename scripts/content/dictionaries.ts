@@ -1,4 +1,4 @@
-export interface Dictionary {
+interface Dictionary {
   has(word: string): boolean;
 }
 

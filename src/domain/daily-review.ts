@@ -7,7 +7,7 @@ import { pickWeightedItem, type RandomSource } from "./random";
 import type { QuestionStat } from "./records";
 
 const MIN_DAILY_SIZE = 15;
-export const MAX_DAILY_SIZE = 50;
+const MAX_DAILY_SIZE = 50;
 /** Without an exam date, the cap on a backlog is lower and the pace is fixed. */
 const UNDATED_MAX_DAILY_SIZE = 30;
 const UNDATED_UNSEEN_COUNT = 15;

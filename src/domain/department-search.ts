@@ -21,7 +21,8 @@ export function searchDepartments(departments: Department[], query: string): Dep
     const name = compactText(department.name);
     return (
       name.includes(term) ||
-      listSearchCodes(department).some((code) => (code + name).startsWith(term))
+      compactText(department.code + name).startsWith(term) ||
+      listSearchCodes(department).some((code) => code.startsWith(term))
     );
   });
 }

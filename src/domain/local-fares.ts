@@ -1,7 +1,7 @@
 import { formatDecimal, formatEuros, formatHours } from "./french-numbers";
 import { AMOUNT_FIELDS, TIME_FIELDS, type LocalFares } from "./records";
 
-export type AmountField = (typeof AMOUNT_FIELDS)[number];
+type AmountField = (typeof AMOUNT_FIELDS)[number];
 export type FareField = AmountField | (typeof TIME_FIELDS)[number];
 export type FareTexts = Partial<Record<FareField, string>>;
 

@@ -21,7 +21,8 @@ import { readCollection, readSnapshot, splitSnapshot, type Snapshot } from "./sn
 import type { Storage } from "./storage";
 import { WriteQueue } from "./write-queue";
 
-interface RepositoryListener {
+interface RepositoryCallbacks {
+  hasQuestion(questionId: string): boolean;
   onFlush(isSuccessful: boolean): void;
   onUnreadableData(): void;
 }
@@ -33,9 +34,9 @@ export class Repository {
   private shards: ShardStore;
 
   /** Rejects with NewerFormatError when a later release wrote the data. */
-  static async open(storage: Storage, listener: RepositoryListener): Promise<Repository> {
+  static async open(storage: Storage, callbacks: RepositoryCallbacks): Promise<Repository> {
     const { generation, isCleanupPending } = await readPointer(storage);
-    const repository = new Repository(storage, generation, listener);
+    const repository = new Repository(storage, generation, callbacks);
     if (isCleanupPending) repository.scheduleCleanup();
     return repository;
   }
@@ -43,14 +44,14 @@ export class Repository {
   private constructor(
     private readonly storage: Storage,
     generation: number,
-    private readonly listener: RepositoryListener,
+    private readonly callbacks: RepositoryCallbacks,
   ) {
-    this.queue = new WriteQueue(listener.onFlush);
+    this.queue = new WriteQueue(callbacks.onFlush);
     this.shards = this.openGeneration(generation);
   }
 
   readLaunchData(topicIds: string[]): Promise<LaunchData> {
-    return readLaunchData(this.shards, topicIds, this.listener.onUnreadableData);
+    return readLaunchData(this.shards, topicIds, this.callbacks.onUnreadableData);
   }
 
   async readSession(sessionId: string): Promise<Session | undefined> {
@@ -81,7 +82,12 @@ export class Repository {
 
   saveSession(session: Session): void {
     this.queue.enqueueTask(`${SESSIONS.name}:${session.id}`, async () => {
-      await writeSession(this.shards, session, this.writtenSessions.get(session.id));
+      await writeSession(
+        this.shards,
+        session,
+        this.writtenSessions.get(session.id),
+        this.callbacks.hasQuestion,
+      );
       this.writtenSessions.set(session.id, session);
     });
   }
@@ -107,11 +113,13 @@ export class Repository {
   }
 
   /** Drops the statistics of removed questions, then records that the upgrade is complete. */
-  saveContentUpgrade(contentRevision: string, hasQuestion: (questionId: string) => boolean): void {
+  saveContentUpgrade(contentRevision: string): void {
     this.queue.enqueueTask(CONTENT_REVISION.name, async () => {
       for (const topicId of await this.shards.listPartitions(STATS)) {
         await this.shards.updateShard(getShard(STATS, topicId), (stats) => {
-          const remainingStats = stats.filter(({ questionId }) => hasQuestion(questionId));
+          const remainingStats = stats.filter(({ questionId }) =>
+            this.callbacks.hasQuestion(questionId),
+          );
           return remainingStats.length < stats.length ? remainingStats : stats;
         });
       }
@@ -160,7 +168,7 @@ export class Repository {
 
   private openGeneration(generation: number): ShardStore {
     return new ShardStore(this.storage, generation, (shard) => {
-      this.listener.onUnreadableData();
+      this.callbacks.onUnreadableData();
       this.queue.enqueueTask(`repair:${shard.name}`, () =>
         this.shards.updateShard(shard, (records) => records),
       );

@@ -21,13 +21,17 @@ export async function writeSession(
   shards: ShardStore,
   session: Session,
   previousSession: Session | undefined,
+  hasQuestion: (questionId: string) => boolean,
 ): Promise<void> {
   const activeSessionIds = await shards.updateShard(ACTIVE_SESSION_IDS, (ids) =>
     ids.includes(session.id) ? ids : [...ids, session.id],
   );
   await shards.overwriteShard(getShard(SESSIONS, session.id), [session]);
 
-  const newAnswers = session.answers.slice(previousSession?.answers.length ?? 0);
+  // A replayed session can hold answers to questions that a content upgrade has removed.
+  const newAnswers = session.answers
+    .slice(previousSession?.answers.length ?? 0)
+    .filter(({ questionId }) => hasQuestion(questionId));
   for (const [topicId, answers] of groupByTopic(newAnswers)) {
     await shards.updateShard(getShard(STATS, topicId), (stats) =>
       applyAnswers(stats, answers, activeSessionIds),

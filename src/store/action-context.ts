@@ -53,6 +53,7 @@ export class ActionContext {
 
   async openRepository(): Promise<void> {
     this.openedRepository ??= await Repository.open(this.services.storage, {
+      hasQuestion: (questionId) => this.services.questionBank.hasQuestion(questionId),
       onFlush: (isSuccessful) => this.setState({ hasUnsavedChanges: !isSuccessful }),
       onUnreadableData: () => this.setState({ hasUnreadableData: true }),
     });

@@ -38,12 +38,9 @@ export async function loadState(context: ActionContext): Promise<void> {
   );
   for (const session of sessions) repository.saveSession(session);
 
-  const isOutdated = [data, ...sessions].some(
-    ({ contentRevision }) => contentRevision !== revision,
-  );
-  if (isOutdated) repository.saveContentUpgrade(revision, hasQuestion);
-  const isInBank = ({ questionId }: { questionId: string }): boolean =>
-    !isOutdated || hasQuestion(questionId);
+  const isOutdated = data.contentRevision !== revision;
+  if (isOutdated) repository.saveContentUpgrade(revision);
+  const isInBank = ({ questionId }: { questionId: string }): boolean => hasQuestion(questionId);
 
   const exam = sessions.filter(isInProgress).find((session) => session.kind === "MOCK");
   context.setState({
@@ -52,7 +49,7 @@ export async function loadState(context: ActionContext): Promise<void> {
     localFares: data.localFares,
     sessions: Object.fromEntries(sessions.map((session) => [session.id, session])),
     statsByTopic: applyAnswersByTopic(
-      Object.fromEntries(groupByTopic(data.stats.filter(isInBank))),
+      Object.fromEntries(groupByTopic(isOutdated ? data.stats.filter(isInBank) : data.stats)),
       sessions.flatMap(({ answers }) => answers).filter(isInBank),
       sessions.map(({ id }) => id),
     ),

@@ -28,7 +28,7 @@ export function createSnapshotActions(context: ActionContext, examClock: ExamClo
       return serializeBackup(snapshot, toTimestamp(context.services.getNow()));
     },
 
-    restoreBackup({ data }: Backup): Promise<void> {
+    restoreBackup({ data }: Pick<Backup, "data">): Promise<void> {
       // Consent is given per device, so a backup does not change it.
       const crashReportsConsent = context.state.profile?.crashReportsConsent ?? false;
       const profile = { ...data.profile, crashReportsConsent };

@@ -15,7 +15,7 @@ interface Ratio {
 }
 
 /** Returns the topic id prefix of the question's subject, such as "b-" or "taxi-g-". */
-export function getSubjectGroupId({ subjectId, tracks }: Question): string {
+function getSubjectGroupId({ subjectId, tracks }: Question): string {
   const isTrackSpecific = subjectId === "F" || subjectId === "G";
   return (isTrackSpecific ? `${tracks.join()}-${subjectId}-` : `${subjectId}-`).toLowerCase();
 }

@@ -1,13 +1,12 @@
 import { createSeededRandom, shuffleItems } from "@/domain/random";
 import { joinList } from "@/domain/text";
 
-import type { DepartmentFacts } from "./department-facts";
+import { mergeSources, type DepartmentFacts } from "./department-facts";
 import { addPreposition, capitalizeText } from "./french-grammar";
 import { computeDisplacement, formatDirection } from "./geometry";
 import type { QuestionDefinition } from "./question-builders";
 
-export const SUB_PREFECTURE_SOURCE = { documentId: "departments", locator: null };
-export const NEIGHBOUR_SOURCE = { documentId: "department_neighbours", locator: null };
+const SUB_PREFECTURE_SOURCE = { documentId: "departments", locator: null };
 
 /** A list with more items than this is asked as « Citez trois… ». */
 const MAX_FULL_LIST_LENGTH = 3;
@@ -81,19 +80,20 @@ export function defineNeighbourQuestions(facts: DepartmentFacts): QuestionDefini
     answers: names,
     hint: null,
     explanationMd: `Un département limitrophe partage une limite avec le vôtre. ${explanation}`,
-    sources: [NEIGHBOUR_SOURCE],
+    sources: mergeSources(facts.neighbours),
   };
   if (facts.neighbourDistractors.length === 0) return [listQuestion];
+  const mainNames = facts.neighbours.filter(({ hasShortBorder }) => !hasShortBorder).map(({ name }) => name);
   const distractors = facts.neighbourDistractors.slice(0, 2);
   const choiceQuestion: QuestionDefinition = {
     type: "MCQ",
     key: "neighbour-choice",
-    stem: `Dans quels départements entrez-vous directement en sortant ${facts.genitiveForm} ?`,
-    answers: shuffleItems(names, createSeededRandom(facts.departmentCode)).slice(0, 2),
+    stem: `Quels départements sont limitrophes ${facts.genitiveForm} ?`,
+    answers: shuffleItems(mainNames, createSeededRandom(facts.departmentCode)).slice(0, 2),
     distractors,
     hint: null,
     explanationMd: `${explanation} Pour atteindre ${distractors.join(" ou ")}, il faut traverser un autre département.`,
-    sources: [NEIGHBOUR_SOURCE],
+    sources: mergeSources(facts.neighbours),
   };
   return [listQuestion, choiceQuestion];
 }

@@ -40,6 +40,14 @@ const roadSchema = factSchema.extend({
   distractors: distractorsSchema,
 });
 
+const neighbourSchema = z.strictObject({
+  name: textSchema,
+  direction: textSchema,
+  /** Under 3 km: accepted in a short answer, but never required and never an option. */
+  hasShortBorder: z.boolean(),
+  sources: sourcesSchema.min(1),
+});
+
 export const departmentFactsSchema = z.strictObject({
   departmentCode: textSchema,
   /** "de l’Ain", "du Nord". */
@@ -54,7 +62,7 @@ export const departmentFactsSchema = z.strictObject({
   streets: z.array(factSchema),
   rivers: z.array(factSchema),
   fares: z.array(factSchema),
-  neighbours: z.array(z.strictObject({ name: textSchema, direction: textSchema })),
+  neighbours: z.array(neighbourSchema),
   neighbourDistractors: distractorsSchema,
 });
 
@@ -62,3 +70,9 @@ export type DepartmentFacts = z.infer<typeof departmentFactsSchema>;
 export type Fact = z.infer<typeof factSchema>;
 export type Site = z.infer<typeof siteSchema>;
 export type Position = z.infer<typeof positionSchema>;
+
+/** Returns one reference per source document. */
+export function mergeSources(facts: Pick<Fact, "sources">[]): Fact["sources"] {
+  const sources = facts.flatMap((fact) => fact.sources);
+  return [...new Map(sources.map((source) => [source.documentId, source])).values()];
+}

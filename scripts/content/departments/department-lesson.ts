@@ -1,13 +1,18 @@
-import { groupBy } from "@/domain/arrays";
 import type { Lesson } from "@/domain/content";
 import { joinList } from "@/domain/text";
 
-import { describeNeighbours, NEIGHBOUR_SOURCE, SUB_PREFECTURE_SOURCE } from "./administrative-questions";
-import type { DepartmentFacts, Fact, Site } from "./department-facts";
+import { describeNeighbours } from "./administrative-questions";
+import { mergeSources, type DepartmentFacts, type Fact, type Site } from "./department-facts";
 import { capitalizeText } from "./french-grammar";
 
 function formatFact({ name, description }: Fact): string {
   return `- **${capitalizeText(name)}**. ${description}`;
+}
+
+function formatRoad(road: DepartmentFacts["roads"][number]): string {
+  const towns = road.linkedTowns ?? [];
+  if (towns.every((town) => road.description.includes(town))) return formatFact(road);
+  return `${formatFact(road)} C’est l’axe entre ${joinList(towns)}.`;
 }
 
 function formatSite(site: Site): string {
@@ -25,17 +30,8 @@ function formatAdministration({ prefecture, subPrefectures }: DepartmentFacts): 
 }
 
 function listSources(facts: DepartmentFacts): Lesson["sources"] {
-  const { overview, prefecture, towns, sites, roads, streets, rivers, fares } = facts;
-  const sources = [
-    SUB_PREFECTURE_SOURCE,
-    ...(facts.neighbours.length > 0 ? [NEIGHBOUR_SOURCE] : []),
-    ...[overview, prefecture, ...towns, ...sites, ...roads, ...streets, ...rivers, ...fares].flatMap(
-      (fact) => fact.sources,
-    ),
-  ];
-  return [...groupBy(sources, ({ documentId }) => documentId).values()].flatMap((group) =>
-    group.slice(0, 1),
-  );
+  const { overview, prefecture, towns, sites, roads, streets, rivers, fares, neighbours } = facts;
+  return mergeSources([overview, prefecture, ...towns, ...sites, ...roads, ...streets, ...rivers, ...fares, ...neighbours]);
 }
 
 export function buildDepartmentLesson(facts: DepartmentFacts): Lesson {
@@ -44,7 +40,7 @@ export function buildDepartmentLesson(facts: DepartmentFacts): Lesson {
   const linesByHeading = {
     "Préfecture et sous-préfectures": formatAdministration(facts),
     "Villes principales": facts.towns.map(formatFact),
-    "Grands axes": facts.roads.map(formatFact),
+    "Grands axes": facts.roads.map(formatRoad),
     "Quartiers, rues et ponts": facts.streets.map(formatFact),
     Gares: formatSites("STATION"),
     "Aéroports et ports": formatSites("AIRPORT", "PORT"),

@@ -1,5 +1,5 @@
 import type { DepartmentFacts, Site } from "./department-facts";
-import { addPreposition, capitalizeText, isPlural } from "./french-grammar";
+import { addGenitive, addPreposition, capitalizeText, isPlural } from "./french-grammar";
 import { computeDisplacement, formatDirection, formatDistance } from "./geometry";
 import type { QuestionDefinition } from "./question-builders";
 
@@ -13,8 +13,8 @@ const SITUATIONS: Record<Site["category"], string> = {
   PORT: "Un client embarque",
   HOSPITAL: "Vous conduisez un patient",
   PUBLIC_BUILDING: "Un client a rendez-vous",
-  LANDMARK: "Des visiteurs veulent aller",
-  VENUE: "Vous déposez des clients",
+  LANDMARK: "Des clients veulent aller",
+  VENUE: "Vous emmenez des clients",
   EVENT: "Des clients se rendent",
 };
 
@@ -22,7 +22,7 @@ function getSiteHint(site: Site, [origin]: DepartmentFacts["towns"]): string | n
   if (!origin?.position || !site.position || site.commune === origin.name) return null;
   const { bearing, distanceKm } = computeDisplacement(origin.position, site.position);
   if (distanceKm < MIN_DISTANCE_KM) return null;
-  return `Depuis ${origin.name}, c’est ${formatDirection(bearing)}, ${formatDistance(distanceKm)}.`;
+  return `Depuis ${origin.name}, cette commune est ${formatDirection(bearing)}, ${formatDistance(distanceKm)}.`;
 }
 
 function describeSiteLocation({ name, category, commune, district }: Site): string {
@@ -60,7 +60,7 @@ export function defineDirectionQuestions(facts: DepartmentFacts): QuestionDefini
       {
         type: "MCQ",
         key: `direction:${town.name}`,
-        stem: `Vous êtes ${addPreposition(origin.name)}. Un client demande ${town.name} : où est-ce ?`,
+        stem: `Où se situe la commune ${addGenitive(town.name)} par rapport ${addPreposition(origin.name)} ?`,
         answers: [direction],
         distractors: [90, 180, 270].map((angle) => formatDirection(bearing + angle)),
         hint: null,
