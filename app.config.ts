@@ -44,6 +44,7 @@ const config: ExpoConfig = {
   web: { lang: "fr" },
   plugins: [
     "@react-native-community/datetimepicker",
+    "@react-native-vector-icons/ionicons",
     "expo-asset",
     "expo-font",
     "expo-status-bar",

@@ -44,7 +44,11 @@ export const RootNavigator = memo(function RootNavigator() {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="PracticeSetup" component={PracticeSetupScreen} />
             <Stack.Screen name="MockExamIntro" component={MockExamIntroScreen} />
-            <Stack.Screen name="Session" component={SessionScreen} />
+            <Stack.Screen
+              name="Session"
+              component={SessionScreen}
+              options={{ gestureEnabled: false }}
+            />
             <Stack.Screen name="ExamReview" component={ExamReviewScreen} />
             <Stack.Screen name="AnswerReview" component={AnswerReviewScreen} />
             <Stack.Screen name="QuestionDetail" component={QuestionDetailScreen} />

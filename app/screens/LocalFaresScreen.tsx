@@ -3,6 +3,7 @@ import { Callout } from "@/components/Callout";
 import { BackHeader } from "@/components/Header";
 import { Screen } from "@/components/Screen";
 import { FareFields } from "@/features/local-fares/FareFields";
+import { InvalidFaresGuard } from "@/features/local-fares/InvalidFaresGuard";
 import { StartDrillButton } from "@/features/local-fares/StartDrillButton";
 import { useFareForm } from "@/features/local-fares/use-fare-form";
 import type { ScreenProps } from "@/lib/navigation";
@@ -22,6 +23,7 @@ export function LocalFaresScreen({ route }: ScreenProps<"LocalFares">) {
       />
       <AppText variant="caption">Chaque champ est facultatif et s’enregistre tout seul.</AppText>
       <FareFields form={form} />
+      <InvalidFaresGuard form={form} />
     </Screen>
   );
 }

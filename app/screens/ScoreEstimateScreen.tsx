@@ -1,3 +1,4 @@
+import { AppText } from "@/components/AppText";
 import { BackHeader } from "@/components/Header";
 import { Screen } from "@/components/Screen";
 import { EstimateSummary } from "@/features/score-estimate/EstimateSummary";
@@ -12,6 +13,9 @@ export function ScoreEstimateScreen() {
       {estimate.papers.map((paperEstimate) => (
         <PaperEstimateRow key={paperEstimate.paper.subjectId} estimate={paperEstimate} />
       ))}
+      <AppText variant="footnote" isCentered>
+        Sur chaque barre, le trait marque la note éliminatoire.
+      </AppText>
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ const sectionsByFile = new Map<string, string[]>();
 function findArticleError(file: string, locator: string): string | null {
   const sections = sectionsByFile.get(file) ?? readFileSync(file, "utf8").split(/^## (?:Article )?/m);
   sectionsByFile.set(file, sections);
-  const article = sections.find((section) => section.split(/\s/, 1)[0] === locator);
+  const article = sections.find((section) => section.split(/\n| \(/, 1)[0] === locator);
   if (!article) return "article does not exist";
   return article.includes("> OUTDATED") ? "article is flagged OUTDATED" : null;
 }

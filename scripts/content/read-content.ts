@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import type { Lesson, Passage, Question, QuestionImage, Topic } from "@/domain/content";
+import { DEPARTMENT_TOPIC_PREFIX, type Lesson, type Passage, type Question, type QuestionImage, type Topic } from "@/domain/content";
 import type { Catalog } from "@/question-bank/question-bank";
 
 import { listFiles, readJsonFile, readTextFile } from "./content-files";
@@ -52,7 +52,7 @@ export function readContent(): Content {
   );
   const departmentTopics = departments.map(
     ({ code, name }): TopicDefinition => ({
-      id: `dep-${code}`,
+      id: DEPARTMENT_TOPIC_PREFIX + code,
       title: `${name} (${code})`,
       subjectId: "DEP",
       tracks: ["TAXI"],

@@ -1,11 +1,16 @@
 import { sumBy } from "@/domain/arrays";
-import type { ExamBlueprint, ExamPaper, QuestionType, Topic } from "@/domain/content";
+import type { ExamBlueprint, ExamPaper, QuestionType, SubjectId, Topic } from "@/domain/content";
 import { createSeededRandom, type RandomSource } from "@/domain/random";
 import type { QuestionStat } from "@/domain/records";
 import { estimateScore, getRequiredAnswerCount } from "@/domain/score-estimate";
 
 const CANDIDATE_COUNT = 2000;
 const SEEN_AT = "2027-01-01T00:00:00.000Z";
+
+/** Uses the smallest department, for which the estimate requires the fewest answers. */
+function getPoolSize(subjectId: SubjectId): number {
+  return subjectId === "DEP" ? 34 : 300;
+}
 
 function createFirstAttempt(type: QuestionType, score: number): QuestionStat {
   return {
@@ -64,13 +69,18 @@ export function measureEstimateAccuracy(
     subjectId,
     tracks: [blueprint.track],
     departmentCode: null,
-    questionCount: 0,
+    questionCount: getPoolSize(subjectId),
     shortQuestionCount: 0,
   }));
   const errors = Array.from({ length: CANDIDATE_COUNT }, () => {
     const ability = 0.35 + random() * 0.5;
     const results = blueprint.subjects.map((paper) =>
-      simulatePaper(paper, ability, getRequiredAnswerCount(paper) * answerMultiplier, random),
+      simulatePaper(
+        paper,
+        ability,
+        getRequiredAnswerCount(paper, getPoolSize(paper.subjectId)) * answerMultiplier,
+        random,
+      ),
     );
     const statsByTopic = Object.fromEntries(
       results.map(({ paper, stats }) => [paper.subjectId, stats]),

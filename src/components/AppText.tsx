@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from "react-native";
 
-import { textVariants, useColors, type TextVariant } from "@/theme";
+import { MAX_FONT_SCALE, textVariants, useColors, type TextVariant } from "@/theme";
 
 const SECONDARY_VARIANTS: TextVariant[] = ["caption", "footnote", "label"];
 /** Text that is already large grows less, as it does in the systems' own text styles. */
@@ -21,7 +21,7 @@ export function AppText({ variant = "body", color, isCentered, style, ...props }
   const defaultColor = SECONDARY_VARIANTS.includes(variant) ? colors.secondaryText : colors.text;
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
       style={[
         styles[variant],

@@ -32,7 +32,11 @@ export function Dialog({
   return (
     <Overlay label={title} justifyContent="center" onClose={isBusy ? () => undefined : onCancel}>
       <View style={[styles.dialog, { backgroundColor: colors.card }]}>
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           <AppText role="heading" variant="stem">
             {title}
           </AppText>

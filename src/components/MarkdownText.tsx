@@ -1,33 +1,62 @@
-import { memo, useMemo } from "react";
-import Markdown, { MarkdownIt } from "react-native-markdown-display";
+import { memo } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import Markdown, { AstRenderer, MarkdownIt } from "react-native-markdown-display";
 
-import { fonts, spacing, textVariants, useColors } from "@/theme";
+import { fonts, layout, spacing } from "@/theme";
 
-// The typographer would turn "(c)" into a copyright sign, and the app opens no link or image.
-const parser = MarkdownIt({ typographer: false }).disable(["image", "link"]);
+import { AppText } from "./AppText";
+
+// The content uses paragraphs, emphasis and lists only. Any other markup stays as typed.
+const parser = MarkdownIt("zero").enable(["emphasis", "list", "newline"]);
+
+// Our own rules keep the text on AppText, with its colours and its font scale limit.
+const renderer = new AstRenderer(
+  {
+    body: ({ key }, children) => (
+      <View key={key} style={layout.tightColumn}>
+        {children}
+      </View>
+    ),
+    bullet_list: ({ key }, children) => (
+      <View key={key} style={layout.tightColumn}>
+        {children}
+      </View>
+    ),
+    ordered_list: ({ key }, children) => (
+      <View key={key} style={layout.tightColumn}>
+        {children}
+      </View>
+    ),
+    list_item: ({ key, index }, children, [list]) => (
+      <View key={key} style={styles.listItem}>
+        <AppText aria-hidden>{list?.type === "ordered_list" ? `${index + 1}.` : "•"}</AppText>
+        <View style={layout.fill}>{children}</View>
+      </View>
+    ),
+    paragraph: (_, children) => children,
+    textgroup: ({ key }, children) => <AppText key={key}>{children}</AppText>,
+    strong: ({ key }, children) => (
+      <Text key={key} style={styles.strong}>
+        {children}
+      </Text>
+    ),
+    em: (_, children) => children,
+    softbreak: () => "\n",
+    text: ({ content }) => content,
+  },
+  {},
+);
 
 /** Renders bundled content only. A candidate's own text must never be passed to it. */
 export const MarkdownText = memo(function MarkdownText({ markdown }: { markdown: string }) {
-  const { text: color } = useColors();
-  const style = useMemo(
-    () => ({ ...RULE_STYLES, body: { ...textVariants.body, gap: spacing.sm, color } }),
-    [color],
-  );
   return (
-    <Markdown markdownit={parser} mergeStyle={false} style={style}>
+    <Markdown markdownit={parser} renderer={renderer}>
       {markdown}
     </Markdown>
   );
 });
 
-const RULE_STYLES = {
+const styles = StyleSheet.create({
+  listItem: { flexDirection: "row", gap: spacing.sm },
   strong: { fontFamily: fonts.extraBold },
-  bullet_list: { gap: spacing.sm },
-  ordered_list: { gap: spacing.sm },
-  list_item: { flexDirection: "row" },
-  bullet_list_icon: { marginRight: spacing.sm },
-  ordered_list_icon: { marginRight: spacing.sm },
-  bullet_list_content: { flex: 1 },
-  ordered_list_content: { flex: 1 },
-  paragraph: {},
-} as const;
+});

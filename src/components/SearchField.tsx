@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
-import { inputText, layout, radius, sizes, spacing, useColors } from "@/theme";
+import { inputText, layout, MAX_FONT_SCALE, radius, sizes, spacing, useColors } from "@/theme";
 
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -31,6 +31,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
       <TextInput
         {...inputProps}
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholder={label}
         placeholderTextColor={colors.secondaryText}
         autoCapitalize="none"

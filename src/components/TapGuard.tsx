@@ -19,7 +19,11 @@ export function TapGuard({ step = "", children }: TapGuardProps) {
     return () => clearTimeout(timeoutId);
   }, [step]);
   return (
-    <View pointerEvents={enabledStep === step ? "auto" : "none"} style={layout.tightColumn}>
+    <View
+      collapsable={false}
+      pointerEvents={enabledStep === step ? "auto" : "none"}
+      style={layout.tightColumn}
+    >
       {children}
     </View>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { formatNumber } from "@/domain/french-numbers";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { inputText, radius, sizes, spacing, useColors } from "@/theme";
+import { inputText, MAX_FONT_SCALE, radius, sizes, spacing, useColors } from "@/theme";
 
 import { AppText } from "./AppText";
 import { RevealViewContext, type ViewInstance } from "./ScrollArea";
@@ -35,6 +35,7 @@ export function TextField({ label, error, onBlur, ...inputProps }: TextFieldProp
       <TextInput
         {...inputProps}
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         onFocus={() => {
           setIsFocused(true);

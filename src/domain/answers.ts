@@ -25,6 +25,11 @@ export function findAnswer(session: Session, questionId: string): Answer | undef
   return session.answers.find((answer) => answer.questionId === questionId);
 }
 
+/** True for a wrong, partly right or skipped question. */
+export function isMissed(session: Session, questionId: string): boolean {
+  return findAnswer(session, questionId)?.score !== 1;
+}
+
 /** Returns the candidate's short answer, whether or not it is graded. */
 export function getTypedText(session: Session, questionId: string): string {
   return (findAnswer(session, questionId)?.text ?? getDraft(session, questionId).text).trim();

@@ -1,3 +1,5 @@
+import { sumBy } from "./arrays";
+
 export const TRACKS = ["VTC", "TAXI", "VMDTR"] as const;
 export type Track = (typeof TRACKS)[number];
 
@@ -6,6 +8,9 @@ export type SubjectId = (typeof SUBJECT_IDS)[number];
 
 export const FRENCH_SUBJECT_ID: SubjectId = "D";
 export const ENGLISH_SUBJECT_ID: SubjectId = "E";
+
+/** A department's topic id is this prefix followed by its code. */
+export const DEPARTMENT_TOPIC_PREFIX = "dep-";
 
 export const QUESTION_TYPES = ["MCQ", "SHORT"] as const;
 export type QuestionType = (typeof QUESTION_TYPES)[number];
@@ -138,6 +143,14 @@ export function listExpectedAnswers(question: Question): string[] {
   return question.modelAnswer === null
     ? getCorrectOptions(question).map(({ text }) => text)
     : [question.modelAnswer];
+}
+
+export function countQuestions(topics: Topic[]): number {
+  return sumBy(topics, ({ questionCount }) => questionCount);
+}
+
+export function getSubjectTopics(subjectId: SubjectId, topics: Topic[]): Topic[] {
+  return topics.filter((topic) => topic.subjectId === subjectId);
 }
 
 export function getPaperTopics(paper: ExamPaper, topics: Topic[]): Topic[] {

@@ -1,16 +1,18 @@
 import { sortBy, sumBy } from "./arrays";
 import { countDaysBetween, toCalendarDay, type CalendarDay } from "./calendar";
-import { getPaperTopics, type Question, type Topic } from "./content";
-import { selectPracticeQuestions } from "./practice-selection";
+import { countQuestions, getPaperTopics, type Question, type Topic } from "./content";
 import { listStats, type StudyProgress } from "./question-stats";
 import { pickWeightedItem, type RandomSource } from "./random";
 import type { QuestionStat } from "./records";
+import { estimateScore, lacksOnlyShortAnswers } from "./score-estimate";
 
 const MIN_DAILY_SIZE = 15;
 const MAX_DAILY_SIZE = 50;
 /** Without an exam date, the cap on a backlog is lower and the pace is fixed. */
 const UNDATED_MAX_DAILY_SIZE = 30;
 const UNDATED_UNSEEN_COUNT = 15;
+/** Favours the papers that have no estimated mark yet, so that the overall estimate comes early. */
+const UNMEASURED_PAPER_FACTOR = 5;
 
 export interface DailyReviewPlan {
   dueQuestionIds: string[];
@@ -43,7 +45,7 @@ export function planDailyReview(
   const stats = listStats(statsByTopic, topics);
   const remainingDays = countDaysUntilExam(today, examDay);
   const dueStats = listDueStats(stats, today, remainingDays);
-  const totalUnseenCount = sumBy(topics, ({ questionCount }) => questionCount) - stats.length;
+  const totalUnseenCount = countQuestions(topics) - stats.length;
 
   const unseenPerDay =
     remainingDays === null
@@ -61,37 +63,58 @@ function estimateErrorRate(stats: QuestionStat[]): number {
   return (sumBy(stats, ({ lastScore }) => 1 - lastScore) + 1) / (stats.length + 2);
 }
 
-/** Draws each question's topic in proportion to the weighted exam points lost on that topic. */
+interface TopicAllocation {
+  topic: Topic;
+  stats: QuestionStat[];
+  weight: number;
+  prefersShortAnswers: boolean;
+  size: number;
+}
+
+/** A topic's weight is the share of the weighted exam points that the candidate loses on it. */
+function listAllocations(progress: StudyProgress): TopicAllocation[] {
+  return estimateScore(progress).papers.flatMap((estimate) => {
+    const topics = getPaperTopics(estimate.paper, progress.topics);
+    const paperWeight =
+      estimate.paper.coefficient * (estimate.score20 === null ? UNMEASURED_PAPER_FACTOR : 1);
+    return topics.map((topic) => {
+      const stats = listStats(progress.statsByTopic, [topic]);
+      const weight =
+        ((paperWeight * topic.questionCount) / countQuestions(topics)) * estimateErrorRate(stats);
+      return {
+        topic,
+        stats,
+        weight,
+        prefersShortAnswers: lacksOnlyShortAnswers(estimate),
+        size: 0,
+      };
+    });
+  });
+}
+
+/** Draws each question's topic with a probability proportional to its weight. */
 export function selectUnseenQuestions(
-  { blueprint, topics, statsByTopic }: StudyProgress,
+  progress: StudyProgress,
   questionCount: number,
   loadQuestions: (topic: Topic) => Question[],
   random: RandomSource,
 ): Question[] {
-  const allocations = blueprint.subjects.flatMap((paper) => {
-    const paperTopics = getPaperTopics(paper, topics);
-    const paperQuestionCount = sumBy(paperTopics, (topic) => topic.questionCount);
-    return paperTopics.map((topic) => {
-      const stats = listStats(statsByTopic, [topic]);
-      const examShare = (paper.coefficient * topic.questionCount) / paperQuestionCount;
-      return { topic, stats, lostPoints: examShare * estimateErrorRate(stats), size: 0 };
-    });
-  });
+  const allocations = listAllocations(progress);
   for (let index = 0; index < questionCount; index += 1) {
     const available = allocations.filter(
       ({ topic, stats, size }) => stats.length + size < topic.questionCount,
     );
-    const allocation = pickWeightedItem(available, ({ lostPoints }) => lostPoints, random);
+    const allocation = pickWeightedItem(available, ({ weight }) => weight, random);
     if (allocation) allocation.size += 1;
   }
   return allocations
     .filter(({ size }) => size > 0)
-    .flatMap(({ topic, stats, size }) =>
-      selectPracticeQuestions(
-        loadQuestions(topic),
-        stats,
-        { mode: "UNSEEN", isShortOnly: false, size },
-        random,
-      ),
-    );
+    .flatMap(({ topic, stats, prefersShortAnswers, size }) => {
+      const unseenQuestions = loadQuestions(topic).filter(
+        ({ id }) => !stats.some(({ questionId }) => questionId === id),
+      );
+      const getRank = ({ type }: Question): number =>
+        prefersShortAnswers && type === "SHORT" ? -1 : random();
+      return sortBy(unseenQuestions, getRank).slice(0, size);
+    });
 }

@@ -7,15 +7,15 @@ import { AMOUNT_FIELDS, TIME_FIELDS, type LocalFares } from "./records";
 const MINUTES_PER_DAY = 24 * 60;
 const RATE_LETTERS = ["A", "B", "C", "D"] as const;
 
-const RECALL_SUBJECTS: Record<FareField, string> = {
+const RECALL_FIELD_LABELS: Record<FareField, string> = {
   pickupCharge: "le prix de la prise en charge",
   rateA: "le prix du kilomètre au tarif A",
   rateB: "le prix du kilomètre au tarif B",
   rateC: "le prix du kilomètre au tarif C",
   rateD: "le prix du kilomètre au tarif D",
   hourlyRate: "le prix de l’heure d’attente",
-  nightStart: "le début du tarif de nuit",
-  nightEnd: "le moment où finit le tarif de nuit",
+  nightStart: "l’horaire de début du tarif de nuit",
+  nightEnd: "l’horaire de fin du tarif de nuit",
 };
 
 interface DrillItem {
@@ -58,10 +58,10 @@ function createRecallItem(
 ): DrillItem {
   const answer = formatAtOffset(0);
   return {
-    stem: `Dans votre département, quel est ${RECALL_SUBJECTS[field]} ?`,
+    stem: `Dans votre département, quel est ${RECALL_FIELD_LABELS[field]} ?`,
     answer,
     distractors: shuffleItems([-3, -2, -1, 1, 2, 3], random).map(formatAtOffset),
-    explanationMd: `D’après les chiffres que vous avez saisis, ${RECALL_SUBJECTS[field]} est **${answer}**.`,
+    explanationMd: `D’après les chiffres que vous avez saisis, ${RECALL_FIELD_LABELS[field]} est **${answer}**.`,
   };
 }
 

@@ -69,6 +69,7 @@ export function parseFares(
   const times = parseFields(TIME_FIELDS, savedFares.times, parseTime);
   if (times.nightEnd !== undefined && times.nightEnd === times.nightStart) {
     errors.nightEnd ??= "La fin du tarif de nuit doit être différente de son début.";
+    return { fares: { ...savedFares, amounts }, errors };
   }
   return { fares: { ...savedFares, amounts, times }, errors };
 }

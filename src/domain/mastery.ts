@@ -1,5 +1,5 @@
 import { sortBy, sumBy } from "./arrays";
-import type { Subject } from "./content";
+import { countQuestions, getSubjectTopics, type Subject } from "./content";
 import { listStats, type StudyProgress } from "./question-stats";
 import type { QuestionStat } from "./records";
 
@@ -20,11 +20,11 @@ export function computeMastery(stats: QuestionStat[]): number | null {
 }
 
 export function computeSubjectProgress(subject: Subject, progress: StudyProgress): SubjectProgress {
-  const topics = progress.topics.filter(({ subjectId }) => subjectId === subject.id);
+  const topics = getSubjectTopics(subject.id, progress.topics);
   const stats = listStats(progress.statsByTopic, topics);
   return {
     subject,
-    questionCount: sumBy(topics, ({ questionCount }) => questionCount),
+    questionCount: countQuestions(topics),
     seenCount: stats.length,
     mastery: computeMastery(stats),
   };

@@ -17,7 +17,7 @@ export const profileSchema = z.object({
   onboardedAt: timestampSchema,
   crashReportsConsent: z.boolean(),
   examDay: calendarDaySchema.nullable(),
-  /** Day of the latest completed daily review, per track. */
+  /** Start day of the latest completed daily review, per track. */
   dailyReviewDays: z.partialRecord(trackSchema, calendarDaySchema),
 });
 export type Profile = z.infer<typeof profileSchema>;

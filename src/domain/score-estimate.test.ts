@@ -1,7 +1,7 @@
 import blueprints from "../../content/exam-blueprints.json";
 import { measureEstimateAccuracy } from "../../scripts/simulations/estimate-accuracy";
 import { createPaper, createStats, createTopic } from "../../test/factories";
-import { estimateScore } from "./score-estimate";
+import { estimateScore, getRequiredAnswerCount } from "./score-estimate";
 
 function estimateFromStats(stats, paperFields = {}) {
   const blueprint = { subjects: [createPaper(paperFields)] };
@@ -64,3 +64,19 @@ test.each(blueprints)(
     expect(measureEstimateAccuracy(blueprint, 1)).toBeGreaterThanOrEqual(0.8);
   },
 );
+
+test("a mark is rounded as it is displayed, so that it agrees with its warning", () => {
+  const stats = [...createStats("a-", 14), ...createStats("a-w", 33, { firstScore: 0 })];
+
+  expect(estimateFromStats(stats).papers[0].score20).toBe(6);
+});
+
+test("a paper whose questions are all seen and now mastered is no longer at risk", () => {
+  const { papers } = estimateFromStats(createStats("a-", 200, { firstScore: 0, lastScore: 1 }));
+
+  expect(papers[0]).toMatchObject({ isExhausted: true, isAtRisk: false });
+});
+
+test("a small pool requires only half of its questions", () => {
+  expect(getRequiredAnswerCount(createPaper(), 34)).toBe(17);
+});

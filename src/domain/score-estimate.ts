@@ -1,8 +1,9 @@
 import { sortBy, sumBy } from "./arrays";
-import { getPaperTopics, type ExamPaper, type QuestionType } from "./content";
+import { countQuestions, getPaperTopics, type ExamPaper, type QuestionType } from "./content";
+import { computeMastery } from "./mastery";
 import { listStats, type StudyProgress } from "./question-stats";
 import type { QuestionStat } from "./records";
-import { computeScore20, computeWeightedAverage } from "./scoring";
+import { computeScore20, computeWeightedAverage, MAX_MARK } from "./scoring";
 
 /** A paper needs this many first attempts per unit of coefficient: heavy papers need more. */
 const REQUIRED_ANSWERS_PER_COEFFICIENT = 12;
@@ -12,11 +13,14 @@ const RISK_MARGIN = 2;
 
 export interface PaperEstimate {
   paper: ExamPaper;
-  /** Null while `missingAnswerCount` is above zero. */
+  /** Rounded to one decimal. Null while `missingAnswerCount` is above zero. */
   score20: number | null;
+  requiredAnswerCount: number;
   missingAnswerCount: number;
   /** The part of `missingAnswerCount` that must be short answers. */
   missingShortAnswerCount: number;
+  /** Every question is seen, so no further first attempt can change `score20`. */
+  isExhausted: boolean;
   isAtRisk: boolean;
 }
 
@@ -27,8 +31,16 @@ export interface ScoreEstimate {
   requiredAnswerCount: number;
 }
 
-export function getRequiredAnswerCount(paper: ExamPaper): number {
-  return paper.coefficient * REQUIRED_ANSWERS_PER_COEFFICIENT;
+/** A small pool, such as a department's, never has to be more than half answered. */
+export function getRequiredAnswerCount(paper: ExamPaper, poolSize: number): number {
+  return Math.min(paper.coefficient * REQUIRED_ANSWERS_PER_COEFFICIENT, Math.ceil(poolSize / 2));
+}
+
+export function lacksOnlyShortAnswers({
+  missingAnswerCount,
+  missingShortAnswerCount,
+}: PaperEstimate): boolean {
+  return missingAnswerCount > 0 && missingShortAnswerCount === missingAnswerCount;
 }
 
 function listRecentScores(stats: QuestionStat[], type: QuestionType): number[] {
@@ -38,46 +50,51 @@ function listRecentScores(stats: QuestionStat[], type: QuestionType): number[] {
     .map(({ firstScore }) => firstScore);
 }
 
-function computeMean(scores: number[]): number {
-  return sumBy(scores, Number) / Math.max(1, scores.length);
+function computeMark(paper: ExamPaper, choiceScores: number[], shortScores: number[]): number {
+  const computeMean = (scores: number[]): number =>
+    sumBy(scores, Number) / Math.max(1, scores.length);
+  const choicePoints =
+    (paper.questionCount - paper.shortQuestionCount) * paper.multipleChoicePoints;
+  const shortPoints = paper.shortQuestionCount * paper.shortAnswerPoints;
+  const parts = [
+    { score: computeMean(choiceScores), points: choicePoints },
+    { score: computeMean(shortScores), points: shortPoints },
+  ];
+  return Math.round(computeScore20(parts, 0) * 10) / 10;
 }
 
-function estimatePaper(paper: ExamPaper, stats: QuestionStat[]): PaperEstimate {
+function estimatePaper(paper: ExamPaper, progress: StudyProgress): PaperEstimate {
+  const topics = getPaperTopics(paper, progress.topics);
+  const stats = listStats(progress.statsByTopic, topics);
   const choiceScores = listRecentScores(stats, "MCQ");
   const shortScores = listRecentScores(stats, "SHORT");
-  const choiceQuestionCount = paper.questionCount - paper.shortQuestionCount;
-  const requiredCount = getRequiredAnswerCount(paper);
 
+  const requiredAnswerCount = getRequiredAnswerCount(paper, countQuestions(topics));
   const missingShortAnswerCount = Math.max(0, paper.shortQuestionCount - shortScores.length);
-  const missingChoiceCount = Math.max(0, requiredCount / 2 - choiceScores.length);
+  const missingChoiceCount = Math.max(0, Math.floor(requiredAnswerCount / 2) - choiceScores.length);
   const missingAnswerCount = Math.max(
-    requiredCount - stats.length,
+    requiredAnswerCount - stats.length,
     missingShortAnswerCount + missingChoiceCount,
   );
-  const estimate = { paper, missingAnswerCount, missingShortAnswerCount };
+  const isExhausted = stats.length >= countQuestions(topics);
+  const estimate = {
+    paper,
+    requiredAnswerCount,
+    missingAnswerCount,
+    missingShortAnswerCount,
+    isExhausted,
+  };
   if (missingAnswerCount > 0) return { ...estimate, score20: null, isAtRisk: false };
 
-  const score20 = computeScore20(
-    [
-      {
-        score: computeMean(choiceScores),
-        points: choiceQuestionCount * paper.multipleChoicePoints,
-      },
-      {
-        score: computeMean(shortScores),
-        points: paper.shortQuestionCount * paper.shortAnswerPoints,
-      },
-    ],
-    0,
-  );
-  return { ...estimate, score20, isAtRisk: score20 < paper.eliminatoryMark + RISK_MARGIN };
+  const score20 = computeMark(paper, choiceScores, shortScores);
+  // A frozen mark would make the warning permanent, so the latest scores decide instead.
+  const currentMark = isExhausted ? (computeMastery(stats) ?? 0) * MAX_MARK : score20;
+  return { ...estimate, score20, isAtRisk: currentMark < paper.eliminatoryMark + RISK_MARGIN };
 }
 
 /** Uses recent first attempts only: repeats would inflate the mark, and real papers are unseen. */
-export function estimateScore({ blueprint, topics, statsByTopic }: StudyProgress): ScoreEstimate {
-  const papers = blueprint.subjects.map((paper) =>
-    estimatePaper(paper, listStats(statsByTopic, getPaperTopics(paper, topics))),
-  );
+export function estimateScore(progress: StudyProgress): ScoreEstimate {
+  const papers = progress.blueprint.subjects.map((paper) => estimatePaper(paper, progress));
   const marks = papers.flatMap(({ paper, score20 }) =>
     score20 === null ? [] : { paper, score20 },
   );
@@ -85,6 +102,6 @@ export function estimateScore({ blueprint, topics, statsByTopic }: StudyProgress
     papers,
     average: marks.length === papers.length ? computeWeightedAverage(marks) : null,
     missingAnswerCount: sumBy(papers, ({ missingAnswerCount }) => missingAnswerCount),
-    requiredAnswerCount: sumBy(blueprint.subjects, getRequiredAnswerCount),
+    requiredAnswerCount: sumBy(papers, ({ requiredAnswerCount }) => requiredAnswerCount),
   };
 }

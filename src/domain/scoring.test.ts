@@ -79,6 +79,6 @@ test.each([
   [0, 0],
   [1, 0.5],
   [3, 1],
-])("%d of 3 key points suggests a score of %d", (tickedCount, expected) => {
-  expect(suggestSelfAssessment(tickedCount, 3)).toBe(expected);
+])("%d of 3 key points suggests a score of %d", (checkedCount, expected) => {
+  expect(suggestSelfAssessment(checkedCount, 3)).toBe(expected);
 });

@@ -23,11 +23,11 @@ export function scoreMultipleChoiceAnswer(question: Question, selectedOptionIds:
 }
 
 export function suggestSelfAssessment(
-  tickedCount: number,
+  checkedCount: number,
   keyPointCount: number,
 ): SelfAssessmentScore {
-  if (tickedCount === 0) return 0;
-  return tickedCount === keyPointCount ? 1 : 0.5;
+  if (checkedCount === 0) return 0;
+  return checkedCount === keyPointCount ? 1 : 0.5;
 }
 
 export function computeScore20(questions: ScoredQuestion[], penalty: number): number {

@@ -4,10 +4,11 @@ import { Keyboard } from "react-native";
 export function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
-    // iOS announces the keyboard before it appears; Android only afterwards.
+    // iOS announces the keyboard before it moves; Android only afterwards.
     const subscriptions = [
       Keyboard.addListener("keyboardWillShow", () => setIsVisible(true)),
       Keyboard.addListener("keyboardDidShow", () => setIsVisible(true)),
+      Keyboard.addListener("keyboardWillHide", () => setIsVisible(false)),
       Keyboard.addListener("keyboardDidHide", () => setIsVisible(false)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());

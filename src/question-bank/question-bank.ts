@@ -1,8 +1,10 @@
 import {
+  getSubjectTopics,
   getTopicId,
   isInScope,
   type Department,
   type ExamBlueprint,
+  type ExamPaper,
   type Lesson,
   type Passage,
   type Question,
@@ -14,6 +16,7 @@ import {
   type Topic,
   type Track,
 } from "@/domain/content";
+import type { StatsByTopic, StudyProgress } from "@/domain/question-stats";
 
 /** The only content that is read at launch. */
 export interface Catalog {
@@ -70,6 +73,13 @@ export class QuestionBank {
     return requireItem(blueprint, `blueprint for track "${track}"`);
   }
 
+  /** The papers of the « passerelle »: those outside the common core. */
+  listBridgePapers(track: Track): ExamPaper[] {
+    return this.getBlueprint(track).subjects.filter(
+      ({ subjectId }) => !this.getSubject(subjectId, [track]).isCommonCore,
+    );
+  }
+
   findDepartment(departmentCode: string | null): Department | undefined {
     return this.catalog.departments.find(({ code }) => code === departmentCode);
   }
@@ -84,7 +94,15 @@ export class QuestionBank {
   }
 
   listSubjectTopics(scope: Scope, subjectId: SubjectId): Topic[] {
-    return this.listTopics(scope).filter((topic) => topic.subjectId === subjectId);
+    return getSubjectTopics(subjectId, this.listTopics(scope));
+  }
+
+  buildStudyProgress(scope: Scope, statsByTopic: StatsByTopic): StudyProgress {
+    return {
+      blueprint: this.getBlueprint(scope.track),
+      topics: this.listTopics(scope),
+      statsByTopic,
+    };
   }
 
   findTopic(topicId: string): Topic | undefined {

@@ -28,6 +28,7 @@ export class ExamClock {
     const nextExam =
       timedExam.status === "IN_PROGRESS" ? transition(timedExam, sessionContext) : timedExam;
     this.context.setState({ observedAt: now });
+    if (timedExam.status === "FINISHED") this.context.setState({ expiredExamId: exam.id });
     if (nextExam === exam) return;
     this.checkpointAt = now;
     this.context.commitSession({ ...nextExam, lastObservedAt: toTimestamp(now) });
@@ -41,10 +42,10 @@ export class ExamClock {
 
   /** Writes to storage only, so that no screen renders again. */
   saveCheckpoint(): void {
-    const { state, repository } = this.context;
+    const { state } = this.context;
     const exam = selectActiveExam(state);
     if (!exam || findDeadline(exam) === null || state.isReplacingData) return;
     this.checkpointAt = state.observedAt;
-    repository.saveSession({ ...exam, lastObservedAt: toTimestamp(state.observedAt) });
+    this.context.repository.saveSession({ ...exam, lastObservedAt: toTimestamp(state.observedAt) });
   }
 }

@@ -9,6 +9,7 @@ import {
 } from "@/domain/sessions";
 
 import { createSessionContext, type ActionContext } from "./action-context";
+import { selectActiveExam } from "./selectors";
 
 /** A session that one launch failed to read can reappear beside the one that replaced it. */
 function abandonSupersededSessions(sessions: Session[]): Session[] {
@@ -42,12 +43,14 @@ export async function loadState(context: ActionContext): Promise<void> {
   if (isOutdated) repository.saveContentUpgrade(revision);
   const isInBank = ({ questionId }: { questionId: string }): boolean => hasQuestion(questionId);
 
-  const exam = sessions.filter(isInProgress).find((session) => session.kind === "MOCK");
+  const sessionsById = Object.fromEntries(sessions.map((session) => [session.id, session]));
+  const exam = selectActiveExam({ sessions: sessionsById });
   context.setState({
     profile: data.profile,
     bookmarks: data.bookmarks,
     localFares: data.localFares,
-    sessions: Object.fromEntries(sessions.map((session) => [session.id, session])),
+    sessions: sessionsById,
+    expiredExamId: null,
     statsByTopic: applyAnswersByTopic(
       Object.fromEntries(groupByTopic(isOutdated ? data.stats.filter(isInBank) : data.stats)),
       sessions.flatMap(({ answers }) => answers).filter(isInBank),

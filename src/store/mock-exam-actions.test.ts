@@ -71,3 +71,15 @@ test("setting the clock back while the app is closed gives no extra time", async
 
   expect(findDeadline(harness.exam) - clock.now).toBe(10 * MINUTE_MS);
 });
+
+test("a paper with two source subjects draws from both", async () => {
+  const harness = await StoreHarness.launch();
+
+  await harness.actions.startMockExam("SINGLE", [
+    createPaper({ subjectId: "G", sourceSubjectIds: ["G", "F"] }),
+  ]);
+
+  expect(new Set(harness.exam.subjectRuns[0].questionIds.map((id) => id[0]))).toEqual(
+    new Set(["f", "g"]),
+  );
+});

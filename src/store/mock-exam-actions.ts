@@ -74,6 +74,10 @@ export function createMockExamActions(context: ActionContext, clock: ExamClock) 
       clock.applyTransition(abandonSession);
     },
 
+    acknowledgeResult(examId: string): void {
+      if (context.state.expiredExamId === examId) context.setState({ expiredExamId: null });
+    },
+
     observeTime(): void {
       clock.observeTime();
     },

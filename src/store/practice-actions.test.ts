@@ -1,3 +1,5 @@
+import { toCalendarDay } from "@/domain/calendar";
+
 import { createQuestions, DAY_MS } from "../../test/factories";
 import { createFixedBank } from "../../test/fixed-bank";
 import { StoreHarness } from "../../test/store-harness";
@@ -53,4 +55,27 @@ test("the daily review starts with the due questions", async () => {
   const reviewId = harness.actions.startDailyReview();
 
   expect(harness.state.sessions[reviewId].questionIds[0]).toBe(harness.stats[0].questionId);
+});
+
+test("finishing an earlier day's review leaves today's to do", async () => {
+  const harness = await StoreHarness.launch();
+  const reviewId = harness.actions.startDailyReview();
+  const startDay = toCalendarDay(harness.services.clock.now);
+  harness.services.clock.now += 4 * DAY_MS;
+
+  harness.answerQuestions(reviewId);
+
+  expect(harness.state.profile.dailyReviewDays).toEqual({ VTC: startDay });
+});
+
+test("the time before a resume is not active time", async () => {
+  const harness = await StoreHarness.launch();
+  const id = harness.startPractice();
+  harness.services.clock.now += 60_000;
+
+  harness.actions.resumePractice(id);
+  harness.services.clock.now += 5000;
+  harness.answerQuestions(id, 1);
+
+  expect(harness.state.sessions[id].activeDurationMs).toBe(5000);
 });

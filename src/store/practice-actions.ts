@@ -65,7 +65,7 @@ export function createPracticeActions(context: ActionContext) {
       const { profile } = context;
       const dailyReviewDays = {
         ...profile.dailyReviewDays,
-        [session.track]: toCalendarDay(getNow()),
+        [session.track]: toCalendarDay(session.startedAt),
       };
       context.commitProfile({ ...profile, dailyReviewDays });
     }
@@ -89,20 +89,16 @@ export function createPracticeActions(context: ActionContext) {
 
     startDailyReview(): string | null {
       const { profile, state } = context;
-      const input = {
-        blueprint: questionBank.getBlueprint(profile.track),
-        topics: questionBank.listTopics(profile),
-        statsByTopic: state.statsByTopic,
-      };
+      const progress = questionBank.buildStudyProgress(profile, state.statsByTopic);
       const { dueQuestionIds, unseenCount } = planDailyReview(
-        input,
+        progress,
         toCalendarDay(getNow()),
         profile.examDay,
       );
       return startSession(null, "DAILY", [
         ...questionBank.findQuestions(dueQuestionIds),
         ...selectUnseenQuestions(
-          input,
+          progress,
           unseenCount,
           (topic) => questionBank.listQuestions([topic]),
           random,

@@ -1,3 +1,4 @@
+import { hasDepartmentQuestion } from "@/domain/practice-session";
 import type { MockExam, PracticeSession, Profile, Session } from "@/domain/records";
 import { getExclusivityKey, isInProgress, sortByLatestUpdate } from "@/domain/sessions";
 
@@ -8,7 +9,7 @@ export function selectProfile({ profile }: StoreState): Profile {
   return profile;
 }
 
-export function selectActiveExam({ sessions }: StoreState): MockExam | undefined {
+export function selectActiveExam({ sessions }: Pick<StoreState, "sessions">): MockExam | undefined {
   return Object.values(sessions)
     .filter(isInProgress)
     .find((session) => session.kind === "MOCK");
@@ -29,6 +30,8 @@ export function selectResumableSessions(state: StoreState): PracticeSession[] {
   const sessions = Object.values(state.sessions)
     .filter((session) => session.kind === "PRACTICE")
     .filter((session) => isInProgress(session) && session.track === track)
-    .filter((session) => session.subjectId !== "DEP" || session.departmentCode === departmentCode);
+    .filter(
+      (session) => session.departmentCode === departmentCode || !hasDepartmentQuestion(session),
+    );
   return sortByLatestUpdate(sessions);
 }

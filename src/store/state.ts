@@ -14,6 +14,8 @@ export interface StoreState {
   historyVersion: number;
   /** Latest clock reading during a paper. Kept outside the exam so that a tick changes nothing else. */
   observedAt: number;
+  /** An exam that its last deadline finished, until the candidate sees its result. */
+  expiredExamId: string | null;
   hasUnsavedChanges: boolean;
   hasUnreadableData: boolean;
   /** True during a reset or a restore, when sessions must not be written. */
@@ -29,6 +31,7 @@ export const INITIAL_STATE: StoreState = {
   sessions: {},
   historyVersion: 0,
   observedAt: 0,
+  expiredExamId: null,
   hasUnsavedChanges: false,
   hasUnreadableData: false,
   isReplacingData: false,

@@ -11,11 +11,7 @@ export function useStudyProgress(): StudyProgress {
   const profile = useProfile();
   const statsByTopic = useFocusedStoreState((state) => state.statsByTopic);
   return useMemo(
-    () => ({
-      blueprint: questionBank.getBlueprint(profile.track),
-      topics: questionBank.listTopics(profile),
-      statsByTopic,
-    }),
+    () => questionBank.buildStudyProgress(profile, statsByTopic),
     [questionBank, profile, statsByTopic],
   );
 }

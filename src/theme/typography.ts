@@ -5,6 +5,8 @@ export const fonts = {
   black: "Nunito_900Black",
 } as const;
 
+export const MAX_FONT_SCALE = 2;
+
 const upperCase = { fontFamily: fonts.extraBold, textTransform: "uppercase" } as const;
 
 export const textVariants = {

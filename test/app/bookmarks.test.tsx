@@ -31,7 +31,7 @@ test("a 500-character note with emoji, markdown and HTML stays text", async () =
 test("deleting a note keeps the bookmark", async () => {
   await openBookmarks("a-1", "À relire");
 
-  await pressButtons("Modifier la note", "Effacer la note");
+  await pressButtons("Modifier la note", "Effacer la note", "Terminé");
 
   expect(screen.queryByText("À relire")).toBeNull();
   expect(screen.getByText("Énoncé a-1")).toBeVisible();
@@ -53,4 +53,12 @@ test("a reset with « Supprimer les favoris » empties the tab", async () => {
   await pressElement("tab", "Favoris");
 
   expect(screen.getByText("Aucune question enregistrée")).toBeVisible();
+});
+
+test("an erased note can be brought back before the sheet closes", async () => {
+  await openBookmarks("a-1", "À relire");
+
+  await pressButtons("Modifier la note", "Effacer la note", "Rétablir la note", "Terminé");
+
+  expect(screen.getByText("À relire")).toBeVisible();
 });

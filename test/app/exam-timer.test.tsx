@@ -59,6 +59,19 @@ test("expiry submits the text being typed", async () => {
   expect(screen.getByText("Phrase inachev")).toBeVisible();
 });
 
+test("an exam that expires while the app is closed offers its result on Home", async () => {
+  const services = await launchOnboardedApp({
+    questionBank: createFixedBank({ papers: [FRENCH_PAPER] }),
+  });
+  await startFirstPaper();
+  services.clock.now += 31 * MINUTE_MS;
+
+  await restartApp(services);
+  await pressButtons("Voir le résultat");
+
+  expect(screen.getByText("Ajourné")).toBeVisible();
+});
+
 test("expiry closes the open confirmation", async () => {
   const services = await launchOnboardedApp();
   await startFirstPaper();

@@ -94,3 +94,20 @@ test("withdrawing consent clears the reports", async () => {
 
   expect(services.crashReporter.reports).toEqual([]);
 });
+
+test("the launch failure screen survives leaving the app", async () => {
+  const storage = new MemoryStorage(new Map([["casquette:pointer", '{"formatVersion":2}']]));
+  await launchApp({ storage });
+
+  await changeAppState("background");
+
+  expect(screen.getByText("Mettez Casquette à jour")).toBeVisible();
+});
+
+test("the consent text says that reports stay on the phone", async () => {
+  await launchOnboardedApp();
+
+  await pressElement("tab", "Réglages");
+
+  expect(screen.getByText(/Ils restent sur ce téléphone/)).toBeVisible();
+});

@@ -46,7 +46,7 @@ test("an impossible figure gets a message instead of a drill", async () => {
 test("the valid prefix of an impossible figure is not kept", async () => {
   for (const text of ["2", "21", "216"]) await typeText("Tarif C, par km", text);
 
-  await pressButtons("Retour", "Mes tarifs locaux");
+  await pressButtons("Retour", "Quitter", "Mes tarifs locaux");
 
   expect(screen.getByLabelText("Tarif C, par km")).toHaveDisplayValue("");
 });

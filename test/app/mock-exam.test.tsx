@@ -131,3 +131,14 @@ test("a single paper is in the history but not in the chart", async () => {
   expect(getButton("Épreuve E")).toHaveTextContent(/12,00/);
   expect(screen.getByText(/Terminez un examen complet/)).toBeVisible();
 });
+
+test("the exam in progress comes before the practice session on Home", async () => {
+  await launchOnboardedApp({}, async (harness) => {
+    await harness.startExam();
+    harness.startPractice("B");
+  });
+
+  expect(screen.getAllByText(/^(Gestion|Examen blanc VTC)$/)[0]).toHaveTextContent(
+    "Examen blanc VTC",
+  );
+});

@@ -11,10 +11,21 @@ import {
   selectCorrectOptions,
   startPractice,
 } from "../app-harness";
+import { createQuestions } from "../factories";
+import { createFixedBank } from "../fixed-bank";
 
 function listOptionTexts() {
   return screen.getAllByRole("checkbox").map(({ props }) => props.accessibilityLabel.split(",")[0]);
 }
+
+test("a question with one correct option does not reveal it", async () => {
+  const questions = createQuestions("a-", 5, { correctOptionIds: ["a"] });
+  await launchOnboardedApp({ questionBank: createFixedBank({ questions }) });
+  await startPractice("Réglementation T3P");
+
+  expect(screen.getByText("Une ou plusieurs réponses")).toBeVisible();
+  expect(screen.getAllByRole("checkbox")).toHaveLength(3);
+});
 
 test("the hint appears on request", async () => {
   await launchOnboardedApp();

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { advanceTimers, launchOnboardedApp, pressButtons, pressElement } from "../app-harness";
-import { DAY_MS } from "../factories";
+import { createPaper, DAY_MS } from "../factories";
 
 async function openProgress(examScores) {
   await launchOnboardedApp({}, async (harness) => {
@@ -59,4 +59,19 @@ test("tapping a subject opens its practice in Points faibles mode", async () => 
 
   expect(screen.getByRole("radio", { name: "Sécurité routière" })).toBeChecked();
   expect(screen.getByRole("radio", { name: "Points faibles" })).toBeChecked();
+});
+
+test("a passerelle stays out of the chart", async () => {
+  await launchOnboardedApp({}, async (harness) => {
+    await harness.actions.startMockExam("BRIDGE", [
+      createPaper({ subjectId: "F" }),
+      createPaper({ subjectId: "G" }),
+    ]);
+    await harness.completeExam();
+  });
+
+  await pressElement("tab", "Progression");
+
+  expect(screen.getByText("Passerelle VTC")).toBeVisible();
+  expect(screen.getByText(/Terminez un examen complet/)).toBeVisible();
 });

@@ -18,7 +18,7 @@ export function DeleteBookmarkDialog({
   return (
     <Dialog
       title="Retirer ce favori ?"
-      message="Votre note sur cette question sera supprimée aussi."
+      message="Votre note personnelle sur cette question sera supprimée aussi."
       actions={[{ label: "Retirer", tone: "incorrect", onPress: confirmDeletion }]}
       onCancel={onClose}
     />

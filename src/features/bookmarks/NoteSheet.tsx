@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { Button } from "@/components/Button";
 import { ButtonRow } from "@/components/ButtonRow";
 import { Sheet } from "@/components/Sheet";
@@ -15,8 +17,15 @@ export function NoteSheet({
 }) {
   const { saveBookmark } = useActions();
 
-  function closeWithNote(finalNote: string): void {
-    saveBookmark(questionId, finalNote.trim());
+  const [erasedNote, setErasedNote] = useState("");
+
+  function eraseNote(): void {
+    setErasedNote(note);
+    saveBookmark(questionId, "");
+  }
+
+  function closeSheet(): void {
+    saveBookmark(questionId, note.trim());
     onClose();
   }
 
@@ -28,14 +37,22 @@ export function NoteSheet({
           tone="incorrect"
           isOutlined
           flexGrow={1}
-          onPress={() => closeWithNote("")}
+          onPress={eraseNote}
         />
       )}
-      <Button label="Terminé" flexGrow={2} onPress={() => closeWithNote(note)} />
+      {note === "" && erasedNote !== "" && (
+        <Button
+          label="Rétablir la note"
+          isOutlined
+          flexGrow={1}
+          onPress={() => saveBookmark(questionId, erasedNote)}
+        />
+      )}
+      <Button label="Terminé" flexGrow={2} onPress={closeSheet} />
     </ButtonRow>
   );
   return (
-    <Sheet title="Ma note" footer={footer} onClose={() => closeWithNote(note)}>
+    <Sheet title="Ma note" footer={footer} onClose={closeSheet}>
       <TextField
         multiline
         autoFocus

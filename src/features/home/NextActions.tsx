@@ -1,3 +1,5 @@
+import { Button } from "@/components/Button";
+import { Callout } from "@/components/Callout";
 import { IconTile } from "@/components/IconTile";
 import { SubjectIcon } from "@/components/SubjectIcon";
 import { findCurrentRun, findDeadline } from "@/domain/mock-exam";
@@ -26,6 +28,27 @@ function ExamResumeCard({ exam }: { exam: MockExam }) {
       trailing={deadline !== null && <TimerPill deadline={deadline} />}
       onResume={() => navigation.navigate("Session", { sessionId: exam.id })}
     />
+  );
+}
+
+function ExpiredExamNotice() {
+  const navigation = useStackNavigation();
+  const sessionId = useFocusedStoreState((state) => state.expiredExamId);
+  if (sessionId === null) return null;
+  return (
+    <Callout
+      tone="warning"
+      title="Temps écoulé"
+      message="Votre examen blanc est terminé."
+      isAnnounced
+    >
+      <Button
+        label="Voir le résultat"
+        isSmall
+        isOutlined
+        onPress={() => navigation.navigate("Session", { sessionId })}
+      />
+    </Callout>
   );
 }
 
@@ -64,6 +87,7 @@ export function NextActions() {
   );
   return (
     <>
+      <ExpiredExamNotice />
       {exam && <ExamResumeCard exam={exam} />}
       {latestSession && <PracticeResumeCard session={latestSession} isPrimary={false} />}
       {dailySession ? (

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { Callout } from "@/components/Callout";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { findAnswer } from "@/domain/answers";
+import { isMissed } from "@/domain/answers";
 import type { MockExam } from "@/domain/records";
 import { AnswerList } from "@/features/review/AnswerList";
 
@@ -10,7 +10,7 @@ export function ExamAnswerList({ exam }: { exam: MockExam }) {
   const questionIds = exam.subjectRuns
     .filter(({ submittedAt }) => submittedAt !== null)
     .flatMap((run) => run.questionIds);
-  const missedQuestionIds = questionIds.filter((id) => findAnswer(exam, id)?.score !== 1);
+  const missedQuestionIds = questionIds.filter((id) => isMissed(exam, id));
   const [isMissedOnly, setIsMissedOnly] = useState(missedQuestionIds.length > 0);
   const segments = [
     { value: true, label: `À revoir (${missedQuestionIds.length})` },

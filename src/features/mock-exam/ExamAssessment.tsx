@@ -51,7 +51,7 @@ export function ExamAssessment({ exam }: { exam: MockExam }) {
         <Callout
           tone="brand"
           title={exam.subjectRuns.slice(-1).some(hasRunExpired) ? "Temps écoulé" : "Dernière étape"}
-          message="Évaluez vos réponses courtes, sans limite de temps. Le résultat vient ensuite."
+          message="Votre copie est rendue. Évaluez vos réponses courtes à votre rythme pour obtenir le résultat."
         />
       )}
       {frenchRun && question.id === lastFrenchQuestionId && (

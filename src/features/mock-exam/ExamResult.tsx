@@ -1,3 +1,5 @@
+import { useEffect } from "react";
+
 import { Button } from "@/components/Button";
 import { ButtonRow } from "@/components/ButtonRow";
 import { Callout } from "@/components/Callout";
@@ -13,6 +15,7 @@ import { hasRunExpired } from "@/domain/mock-exam";
 import type { MockExam, SubjectRun } from "@/domain/records";
 import { joinList } from "@/domain/text";
 import { useStackNavigation } from "@/lib/navigation";
+import { useActions } from "@/store/use-store";
 import { layout } from "@/theme";
 
 import { getExamTitle } from "./exam-labels";
@@ -42,6 +45,8 @@ function RunRow({ run: { paper, score20, eliminated, submittedAt } }: { run: Sub
 
 export function ExamResult({ exam }: { exam: MockExam }) {
   const navigation = useStackNavigation();
+  const { acknowledgeResult } = useActions();
+  useEffect(() => acknowledgeResult(exam.id), [acknowledgeResult, exam.id]);
   const isReviewable = exam.currentSubjectIndex > 0;
   const expiredPaperNames = exam.subjectRuns.filter(hasRunExpired).map(({ paper }) => paper.name);
   const footer = (

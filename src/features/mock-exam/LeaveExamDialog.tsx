@@ -36,7 +36,7 @@ export function LeaveExamDialog({
       message={
         isClockRunning
           ? "Vos réponses sont gardées, mais le temps continue de s’écouler pour cette matière."
-          : "Aucun temps ne s’écoule. Vous pourrez reprendre depuis l’accueil."
+          : "Le chronomètre est arrêté. Vous pourrez reprendre depuis l’accueil."
       }
       actions={[
         { label: "Reprendre plus tard", onPress: leaveExam },

@@ -2,7 +2,7 @@ import type { MockExam } from "@/domain/records";
 import { TRACK_NAMES } from "@/lib/labels";
 
 export function getExamTitle({ format, track }: Pick<MockExam, "format" | "track">): string {
-  if (format === "SINGLE") return "Épreuve seule";
+  if (format === "SINGLE") return "Matière seule";
   return `${format === "FULL" ? "Examen blanc" : "Passerelle"} ${TRACK_NAMES[track]}`;
 }
 

@@ -27,14 +27,17 @@ export function useExamSetup(): ExamSetup {
   const [isStarting, setIsStarting] = useState(false);
 
   const { subjects: allPapers, passAverage } = questionBank.getBlueprint(track);
-  const selectedPapers = allPapers.filter(({ subjectId }) => {
-    if (format === "SINGLE") return subjectId === singleSubjectId;
-    return format === "FULL" || !questionBank.getSubject(subjectId, [track]).isCommonCore;
-  });
+  const papersByFormat = {
+    FULL: allPapers,
+    BRIDGE: questionBank.listBridgePapers(track),
+    SINGLE: allPapers.filter(({ subjectId }) => subjectId === singleSubjectId),
+  };
+  const selectedPapers = papersByFormat[format];
 
   async function startExam(): Promise<void> {
     setIsStarting(true);
-    navigation.replace("Session", { sessionId: await startMockExam(format, selectedPapers) });
+    const sessionId = await startMockExam(format, selectedPapers);
+    if (navigation.isFocused()) navigation.replace("Session", { sessionId });
   }
 
   return {

@@ -1,5 +1,5 @@
 import { Callout } from "@/components/Callout";
-import type { SubjectId, Topic } from "@/domain/content";
+import { getSubjectTopics, type SubjectId, type Topic } from "@/domain/content";
 import { countPracticeQuestions, type PracticeFilter } from "@/domain/practice-selection";
 import { listStats } from "@/domain/question-stats";
 import { useStudyProgress } from "@/store/use-progress";
@@ -25,7 +25,7 @@ export function PracticeLauncher({
 }) {
   const { startPractice } = useActions();
   const progress = useStudyProgress();
-  const topics = progress.topics.filter((topic) => topic.subjectId === subjectId);
+  const topics = getSubjectTopics(subjectId, progress.topics);
   const isEmpty =
     countPracticeQuestions(topics, listStats(progress.statsByTopic, topics), filter) === 0;
   return (

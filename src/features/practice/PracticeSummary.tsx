@@ -22,7 +22,7 @@ import { useActions, useProfile } from "@/store/use-store";
 import { getPracticeTitle } from "./practice-title";
 import { StartPracticeButton } from "./StartPracticeButton";
 
-const GOOD_SCORE_RATIO = 0.7;
+const HIGH_SCORE_RATIO = 0.7;
 
 export function PracticeSummary({ session }: { session: PracticeSession }) {
   const { questionBank } = useServices();
@@ -32,7 +32,7 @@ export function PracticeSummary({ session }: { session: PracticeSession }) {
   const questionCount = listReachedQuestionIds(session).length;
   const missedQuestionIds = listMissedQuestionIds(session);
   const skippedCount = questionCount - session.answers.length;
-  const isGood = score >= questionCount * GOOD_SCORE_RATIO;
+  const isHighScore = score >= questionCount * HIGH_SCORE_RATIO;
   // A past session can hold questions of a department that the candidate has since left.
   const repeatableQuestions = questionBank
     .findQuestions(missedQuestionIds)
@@ -62,8 +62,8 @@ export function PracticeSummary({ session }: { session: PracticeSession }) {
     >
       <AnswerList session={session} questionIds={missedQuestionIds}>
         <ResultHero
-          tone={isGood ? "correct" : "brand"}
-          title={isGood ? "Bravo !" : "Votre score"}
+          tone={isHighScore ? "correct" : "brand"}
+          title={isHighScore ? "Bravo !" : "Votre score"}
           score={{ value: formatNumber(score), maximum: questionCount }}
         >
           <AppText>

@@ -7,7 +7,7 @@ import { getResumeIndex } from "@/domain/practice-session";
 import type { PracticeSession } from "@/domain/records";
 import { getExclusivityKey } from "@/domain/sessions";
 import { useStackNavigation } from "@/lib/navigation";
-import { selectSessionInProgress } from "@/store/selectors";
+import { selectResumableSessions } from "@/store/selectors";
 import { useActions, useFocusedStoreState, useProfile } from "@/store/use-store";
 
 interface StartPracticeButtonProps
@@ -32,7 +32,7 @@ export function StartPracticeButton({
     mode,
   });
   const currentSession = useFocusedStoreState((state) =>
-    selectSessionInProgress(state, exclusivityKey),
+    selectResumableSessions(state).find((session) => getExclusivityKey(session) === exclusivityKey),
   );
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -46,8 +46,7 @@ export function StartPracticeButton({
     openSession(id);
   }
 
-  const needsConfirmation =
-    currentSession?.kind === "PRACTICE" && hasCandidateInput(currentSession);
+  const needsConfirmation = currentSession !== undefined && hasCandidateInput(currentSession);
   return (
     <>
       <Button

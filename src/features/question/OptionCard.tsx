@@ -6,7 +6,7 @@ import { Icon, type IconName } from "@/components/Icon";
 import { layout, radius, sizes, spacing, useColors, type ToneName } from "@/theme";
 
 export type OptionState =
-  "UNSELECTED" | "SELECTED" | "CORRECT" | "MISSED" | "INCORRECT" | "NEUTRAL";
+  "UNSELECTED" | "SELECTED" | "CORRECT" | "UNSELECTED_CORRECT" | "INCORRECT" | "NEUTRAL";
 
 const APPEARANCES: Record<
   OptionState,
@@ -15,7 +15,7 @@ const APPEARANCES: Record<
   UNSELECTED: { icon: "square-outline", isChecked: false },
   SELECTED: { tone: "brand", icon: "checkbox", isChecked: true },
   CORRECT: { tone: "correct", icon: "checkmark-circle", isChecked: true, verdict: "bonne réponse" },
-  MISSED: {
+  UNSELECTED_CORRECT: {
     tone: "correct",
     icon: "checkmark-circle-outline",
     isChecked: false,

@@ -24,7 +24,8 @@ export function OptionList({ question, sessionId, selectedOptionIds, onChange }:
   function getState(optionId: string): OptionState {
     const isSelected = selectedOptionIds.includes(optionId);
     if (onChange) return isSelected ? "SELECTED" : "UNSELECTED";
-    if (question.correctOptionIds.includes(optionId)) return isSelected ? "CORRECT" : "MISSED";
+    if (question.correctOptionIds.includes(optionId))
+      return isSelected ? "CORRECT" : "UNSELECTED_CORRECT";
     return isSelected ? "INCORRECT" : "NEUTRAL";
   }
 

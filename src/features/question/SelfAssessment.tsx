@@ -41,9 +41,9 @@ export function SelfAssessment({
   onAssess,
 }: SelfAssessmentProps) {
   // Null until the candidate uses the list, so that no answer is suggested beforehand.
-  const [tickedKeyPoints, setTickedKeyPoints] = useState<string[] | null>(null);
+  const [checkedKeyPoints, setCheckedKeyPoints] = useState<string[] | null>(null);
   const suggestedScore =
-    tickedKeyPoints && suggestSelfAssessment(tickedKeyPoints.length, question.keyPoints.length);
+    checkedKeyPoints && suggestSelfAssessment(checkedKeyPoints.length, question.keyPoints.length);
   const suggestion = CHOICES.find(({ score }) => score === suggestedScore);
 
   const footer = (
@@ -74,15 +74,15 @@ export function SelfAssessment({
       <QuestionPrompt question={question} />
       <AnswerComparison question={question} text={text} />
       <Card>
-        <AppText variant="label">Points clés : cochez ceux que vous avez</AppText>
+        <AppText variant="label">Points clés : cochez ceux que vous citez</AppText>
         <View>
           {question.keyPoints.map((keyPoint) => (
             <CheckboxRow
               key={keyPoint}
               label={keyPoint}
               tone="correct"
-              isChecked={tickedKeyPoints?.includes(keyPoint) ?? false}
-              onChange={() => setTickedKeyPoints(toggleItem(tickedKeyPoints ?? [], keyPoint))}
+              isChecked={checkedKeyPoints?.includes(keyPoint) ?? false}
+              onChange={() => setCheckedKeyPoints(toggleItem(checkedKeyPoints ?? [], keyPoint))}
             />
           ))}
         </View>

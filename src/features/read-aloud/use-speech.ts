@@ -49,7 +49,7 @@ export function useSpeech(): SpeechControls {
     setIsSpeaking(true);
     await speakSegments(segments).catch(() =>
       setErrorMessage(
-        "La voix de votre téléphone ne répond pas. Vérifiez ses réglages d’accessibilité, puis réessayez.",
+        "La voix de votre téléphone ne répond pas. Relancez l’application, puis réessayez.",
       ),
     );
     if (activeSegmentsRef.current === segments) stopSpeaking();

@@ -1,18 +1,17 @@
+import { AppText } from "@/components/AppText";
 import { PressableCard } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { PaperMarkRow } from "@/components/PaperMarkRow";
 import { SubjectIcon } from "@/components/SubjectIcon";
-import type { PaperEstimate } from "@/domain/score-estimate";
+import { lacksOnlyShortAnswers, type PaperEstimate } from "@/domain/score-estimate";
 import { isEliminatory } from "@/domain/scoring";
 import { formatCount } from "@/lib/format";
 import { useStackNavigation } from "@/lib/navigation";
 
-function describeMissingAnswers({
-  missingAnswerCount,
-  missingShortAnswerCount,
-}: PaperEstimate): string {
+function describeMissingAnswers(estimate: PaperEstimate): string {
+  const { missingAnswerCount, missingShortAnswerCount } = estimate;
   const shortAnswers = formatCount(missingShortAnswerCount, "réponse courte", "réponses courtes");
-  if (missingShortAnswerCount === missingAnswerCount) return `Encore ${shortAnswers}`;
+  if (lacksOnlyShortAnswers(estimate)) return `Encore ${shortAnswers}`;
   const total = `Encore ${formatCount(missingAnswerCount, "réponse")}`;
   return missingShortAnswerCount === 0
     ? total
@@ -25,7 +24,7 @@ export function PaperEstimateRow({ estimate }: { estimate: PaperEstimate }) {
   const { subjectId, eliminatoryMark } = paper;
 
   if (score20 === null) {
-    const isShortOnly = estimate.missingShortAnswerCount === estimate.missingAnswerCount;
+    const isShortOnly = lacksOnlyShortAnswers(estimate);
     return (
       <ListRow
         title={paper.name}
@@ -57,6 +56,11 @@ export function PaperEstimateRow({ estimate }: { estimate: PaperEstimate }) {
         tone="correct"
         {...(isAtRisk && risk)}
       />
+      {estimate.isExhausted && (
+        <AppText variant="footnote">
+          Vous avez vu toutes ces questions : cette note n’évolue plus.
+        </AppText>
+      )}
     </PressableCard>
   );
 }

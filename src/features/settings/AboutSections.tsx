@@ -1,6 +1,6 @@
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
-import { sumBy } from "@/domain/arrays";
+import { countQuestions } from "@/domain/content";
 import { formatCount, formatDate } from "@/lib/format";
 import { INDEPENDENCE_NOTICE } from "@/lib/labels";
 import { useServices } from "@/lib/services";
@@ -11,10 +11,10 @@ function buildSections({ contentVersion, lawDate, topics }: Catalog): Record<str
     "Une application indépendante": [INDEPENDENCE_NOTICE],
     "Le contenu": [
       `Version ${contentVersion} : ${formatCount(
-        sumBy(topics, ({ questionCount }) => questionCount),
+        countQuestions(topics),
         "question",
       )} et ${formatCount(topics.length, "fiche")}.`,
-      `Le droit suit les fiches officielles du ${formatDate(lawDate)}. La plupart des codes cités sont un peu plus anciens : chaque source indique sa date.`,
+      `Les règles citées suivent les pages de service-public.gouv.fr au ${formatDate(lawDate)}. La plupart des codes cités sont un peu plus anciens : chaque source indique sa date.`,
       "Les questions et les fiches ont été rédigées par une intelligence artificielle, puis vérifiées par une seconde lecture automatique, sans le corrigé. Aucun formateur ne les a relues et aucune ne vient d’un sujet d’examen. En cas de doute, le texte officiel fait foi.",
     ],
     "Vos données": [

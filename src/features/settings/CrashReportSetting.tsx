@@ -16,11 +16,12 @@ export function CrashReportSetting() {
     <Card style={styles.card}>
       <RowContent
         title={LABEL}
-        subtitle="Ils restent sur ce téléphone, sans vos réponses ni vos notes."
+        subtitle="Ils restent sur ce téléphone, sans vos réponses ni vos notes personnelles."
         leading={<IconTile icon="construct" />}
         trailing={
           <Switch
             aria-label={LABEL}
+            style={styles.toggle}
             value={crashReportsConsent}
             trackColor={{ true: colors.brand.base, false: colors.secondaryText }}
             thumbColor={colors.brand.onBase}
@@ -32,4 +33,7 @@ export function CrashReportSetting() {
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: spacing.md } });
+const styles = StyleSheet.create({
+  card: { padding: spacing.md },
+  toggle: { alignSelf: "center" },
+});
