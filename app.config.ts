@@ -15,6 +15,7 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
+  experiments: { reactCompiler: true },
   updates: { enabled: false },
   ios: {
     bundleIdentifier: BUNDLE_IDENTIFIER,

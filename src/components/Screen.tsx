@@ -30,7 +30,7 @@ export function ScreenFrame({ header, footer, hasTabBar, children }: ScreenFrame
       ]}
     >
       <View style={styles.header}>{header}</View>
-      <View style={layout.fill}>{children}</View>
+      {children}
       <View
         style={[{ paddingBottom: bottomInset }, footer ? [styles.footerBar, footerColors] : null]}
       >
@@ -41,14 +41,14 @@ export function ScreenFrame({ header, footer, hasTabBar, children }: ScreenFrame
 }
 
 interface ScreenProps extends ScreenFrameProps {
-  /** A change remounts the content and scrolls back to the top. */
+  /** A change scrolls back to the top. */
   contentKey?: string;
 }
 
 export function Screen({ contentKey, children, ...frameProps }: ScreenProps) {
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollArea key={contentKey}>{children}</ScrollArea>
+      <ScrollArea contentKey={contentKey}>{children}</ScrollArea>
     </ScreenFrame>
   );
 }

@@ -1,6 +1,7 @@
 import {
   createContext,
   useCallback,
+  useEffect,
   useRef,
   type ComponentRef,
   type PropsWithChildren,
@@ -16,7 +17,7 @@ export const RevealViewContext = createContext<(view: ViewInstance | null) => vo
   () => undefined,
 );
 
-export function ScrollArea({ children }: PropsWithChildren) {
+export function ScrollArea({ contentKey, children }: PropsWithChildren<{ contentKey?: string }>) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<ViewInstance>(null);
   const targetRef = useRef<ViewInstance | null>(null);
@@ -32,6 +33,10 @@ export function ScrollArea({ children }: PropsWithChildren) {
     });
   }, []);
 
+  useEffect(() => {
+    if (viewportRef.current.offset > 0) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [contentKey]);
+
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     viewportRef.current.height = nativeEvent.layout.height;
     revealView(targetRef.current);
@@ -42,7 +47,7 @@ export function ScrollArea({ children }: PropsWithChildren) {
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={scrollStyles.container}
-      scrollEventThrottle={100}
+      scrollEventThrottle={16}
       onLayout={handleLayout}
       onScroll={({ nativeEvent }) => {
         viewportRef.current.offset = nativeEvent.contentOffset.y;

@@ -74,16 +74,15 @@ export function PracticeQuestion({ session, index, onNext }: PracticeQuestionPro
     );
   }
 
-  const buttons = answer ? (
-    <Button label="Suivant" onPress={onNext} />
-  ) : (
+  // One button serves both steps, so that a screen reader keeps its focus on it.
+  const buttons = (
     <ButtonRow>
-      <Button label="Passer" isOutlined flexGrow={1} onPress={onNext} />
+      {!answer && <Button label="Passer" isOutlined flexGrow={1} onPress={onNext} />}
       <Button
-        label="Valider"
+        label={answer ? "Suivant" : "Valider"}
         flexGrow={4}
-        isDisabled={isDraftBlank(draft)}
-        onPress={() => actions.submitPracticeDraft(session.id, question.id)}
+        isDisabled={!answer && isDraftBlank(draft)}
+        onPress={answer ? onNext : () => actions.submitPracticeDraft(session.id, question.id)}
       />
     </ButtonRow>
   );
@@ -101,7 +100,7 @@ export function PracticeQuestion({ session, index, onNext }: PracticeQuestionPro
         onChange={(changes) => actions.editPracticeDraft(session.id, question.id, changes)}
       />
       {answer && <LiveCorrection question={question} verdict={getVerdict(answer)} />}
-      {!answer && question.hint !== null && <Hint hint={question.hint} />}
+      {!answer && question.hint !== null && <Hint key={question.id} hint={question.hint} />}
     </Screen>
   );
 }

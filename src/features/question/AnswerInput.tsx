@@ -27,6 +27,7 @@ export function AnswerInput({ session, question, onChange }: AnswerInputProps) {
   // Spelling counts on exam day, so the keyboard must not correct it.
   return (
     <TextField
+      key={question.id}
       multiline
       label="Votre réponse"
       placeholder="Répondez en quelques mots"

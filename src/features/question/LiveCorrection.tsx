@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 
 import { ScrollTarget } from "@/components/ScrollTarget";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -11,6 +11,9 @@ export function LiveCorrection({ question, verdict }: CorrectionProps) {
   const { haptics } = useServices();
   useAnnouncement(verdict.label);
   useEffect(() => haptics.signalVerdict(verdict.tone === "correct"), [haptics, verdict.tone]);
+  // The options and the button change first; the explanation, which costs more, follows a frame later.
+  const isReady = useDeferredValue(true, false);
+  if (!isReady) return null;
   return (
     <ScrollTarget>
       <Correction question={question} verdict={verdict} />

@@ -67,9 +67,11 @@ export function OptionCard({ letter, text, state, onPress }: OptionCardProps) {
       <AppText variant="strong" style={layout.fill}>
         {text}
       </AppText>
-      <View style={styles.icon}>
-        {icon && <Icon name={icon} color={tone && colors[tone].text} />}
-      </View>
+      {icon ? (
+        <Icon name={icon} color={tone && colors[tone].text} />
+      ) : (
+        <View style={styles.iconSpacer} />
+      )}
     </PressableCard>
   );
 }
@@ -77,5 +79,5 @@ export function OptionCard({ letter, text, state, onPress }: OptionCardProps) {
 const styles = StyleSheet.create({
   card: { minHeight: sizes.row, paddingVertical: spacing.sm },
   letter: { minWidth: sizes.badge, minHeight: sizes.badge, borderRadius: radius.badge },
-  icon: { width: sizes.icon },
+  iconSpacer: { width: sizes.icon },
 });

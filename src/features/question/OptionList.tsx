@@ -39,7 +39,7 @@ export function OptionList({ question, sessionId, selectedOptionIds, onChange }:
       <AppText variant="caption">Une ou plusieurs réponses</AppText>
       {shuffleOptions(question, sessionId).map(({ id, text }, index) => (
         <OptionCard
-          key={id}
+          key={getOptionLetter(index)}
           letter={getOptionLetter(index)}
           text={text}
           state={getState(id)}

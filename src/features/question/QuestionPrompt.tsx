@@ -25,6 +25,7 @@ export const QuestionPrompt = memo(function QuestionPrompt({
     <>
       {passageId !== null && (
         <PassageCard
+          key={question.id}
           passage={questionBank.getPassage(passageId)}
           isInitiallyExpanded={isPassageExpanded}
         />

@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import { Dialog } from "@/components/Dialog";
 import { IconButton } from "@/components/IconButton";
 import { getOptionLetter, shuffleOptions } from "@/domain/answers";
@@ -24,7 +26,7 @@ function listTexts({ question, sessionId, isCorrected }: ReadAloudButtonProps): 
   ];
 }
 
-export function ReadAloudButton(props: ReadAloudButtonProps) {
+export const ReadAloudButton = memo(function ReadAloudButton(props: ReadAloudButtonProps) {
   const { questionBank } = useServices();
   const { isSpeaking, errorMessage, startSpeaking, stopSpeaking, dismissError } = useSpeech();
   const startLabel = props.isCorrected ? "Écouter l’explication" : "Écouter la question";
@@ -53,4 +55,4 @@ export function ReadAloudButton(props: ReadAloudButtonProps) {
       )}
     </>
   );
-}
+});
