@@ -24,11 +24,11 @@ export default defineConfig({
     { name: "screens-light", testDir: "e2e/screens" },
     { name: "screens-dark", testDir: "e2e/screens", use: { colorScheme: "dark" } },
     { name: "screens-320", testDir: "e2e/screens", use: { viewport: { width: 320, height: 568 } } },
-    // Small enough to select the layouts that a phone's 200 % font scale selects.
+    // The phone viewport reduced until the app selects its large-text layouts.
     {
       name: "screens-large-text",
       testDir: "e2e/screens",
-      use: { viewport: { width: 348, height: 718 } },
+      use: { viewport: { width: 279, height: 604 } },
     },
     { name: "benchmark", testDir: "scripts/benchmark", testMatch: "run-benchmark.ts", timeout: 0 },
   ],

@@ -19,7 +19,7 @@ test("a correction opens its lesson and returns to the same question", async ({ 
   await app.enterAnswer();
   await app.pressButton("Valider");
   await app.pressButton(/^Fiche/);
-  await expect(app.getText("À retenir")).toBeVisible();
+  await expect(app.getText(/^À retenir$/)).toBeVisible();
 
   await app.pressButton("Revenir à la question");
 

@@ -1,6 +1,7 @@
 import { Platform } from "react-native";
 
 import { createDeviceServices } from "@/device/create-device-services";
+import { createSeededRandom } from "@/domain/random";
 import type { Services } from "@/lib/services";
 
 import { MemoryStorage } from "../../test/memory-storage";
@@ -11,7 +12,11 @@ import { TextDatePicker } from "./TextDatePicker";
 
 /** Scenarios never use AsyncStorage, so they cannot overwrite real progress. */
 export function createStandInServices(): Services {
-  const services = { ...createDeviceServices(), crashReporter: new FakeCrashReporter() };
+  const services = {
+    ...createDeviceServices(),
+    crashReporter: new FakeCrashReporter(),
+    random: createSeededRandom("scenarios"),
+  };
   if (Platform.OS !== "web") return { ...services, storage: new MemoryStorage() };
   return {
     ...services,

@@ -1,5 +1,6 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
+import { PHONE_VIEWPORT } from "../../scripts/browser/chromium";
 import { expect, test } from "../fixtures";
 
 const ANIMATION_TIMEOUT_MS = 500;
@@ -16,13 +17,15 @@ function listOverflowingTexts() {
 }
 
 /** Browsers have no font scale, so this applies 200 %, with the caps of AppText, to the styles. */
-function enlargeTexts() {
+function enlargeTexts(phoneWidth) {
   const cappedScales = { 20: 1.7, 26: 1.5, 40: 1.4 };
   const selector =
     ":is([dir=auto], [dir=auto] span, input, textarea):not([aria-hidden], [data-enlarged], [role=tab] *)";
   for (const element of document.querySelectorAll(selector)) {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    const scale = cappedScales[parseFloat(fontSize)] ?? 2;
+    const { fontSize, lineHeight, textTransform } = getComputedStyle(element);
+    const fontScale =
+      textTransform === "uppercase" ? 1.5 : (cappedScales[parseFloat(fontSize)] ?? 2);
+    const scale = (fontScale * window.innerWidth) / phoneWidth;
     element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
     element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     element.dataset.enlarged = "true";
@@ -33,7 +36,7 @@ function enlargeTexts() {
 export async function auditScreen({ page }, name) {
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   const variant = test.info().project.name.replace("screens-", "");
-  if (variant === "large-text") await page.evaluate(enlargeTexts);
+  if (variant === "large-text") await page.evaluate(enlargeTexts, PHONE_VIEWPORT.width);
   await page.screenshot({ path: `dist/screenshots/${variant}/${name}.png` });
 
   const { violations } = await new AxeBuilder({ page })

@@ -80,3 +80,14 @@ test("results", async ({ app }) => {
   await app.pressButton("Voir la correction");
   await auditScreen(app, "exam-review");
 });
+
+test("last deadline while on Home", async ({ app, page }) => {
+  await page.clock.install();
+  await app.openScenario("empty history");
+  await app.startMockExam("Une matière", /^Anglais/);
+  await app.pressButton("Commencer la matière");
+  await app.pressButton("Quitter");
+  await app.pressButton("Reprendre plus tard");
+  await page.clock.fastForward("30:00");
+  await auditScreen(app, "home-exam-expired");
+});

@@ -35,6 +35,9 @@ test("local fares", async ({ app }) => {
   await app.fillField("Tarif A", "108");
   await app.fillField("Prise en charge", "2,60 €");
   await auditScreen(app, "fares-invalid");
+  await app.pressButton("Retour");
+  await auditScreen(app, "fares-leave-dialog");
+  await app.pressButton("Corriger");
   await app.fillField("Tarif A", "1.08");
   await app.pressButton("S’entraîner sur ces tarifs");
   await app.answerPracticeQuestions(2);

@@ -3,11 +3,14 @@ import { StyleSheet, Text, type TextProps } from "react-native";
 import { MAX_FONT_SCALE, textVariants, useColors, type TextVariant } from "@/theme";
 
 const SECONDARY_VARIANTS: TextVariant[] = ["caption", "footnote", "label"];
-/** Text that is already large grows less, as it does in the systems' own text styles. */
+/** Large or upper-case text grows less, as it does in the systems' own text styles. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.4,
   title: 1.5,
   stem: 1.7,
+  label: 1.5,
+  button: 1.5,
+  smallButton: 1.5,
 };
 
 interface AppTextProps extends TextProps {

@@ -73,8 +73,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     maxWidth: "100%",
     borderRadius: radius.button,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  small: { minHeight: sizes.touchTarget },
+  small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
 });

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet } from "react-native";
 
-import { layout, sizes, useColors, type ToneName } from "@/theme";
+import { layout, sizes, spacing, useColors, type ToneName } from "@/theme";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -34,4 +34,6 @@ export function CheckboxRow({ label, isChecked, tone = "brand", onChange }: Chec
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: sizes.touchTarget } });
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+});

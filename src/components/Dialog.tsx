@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     width: "90%",
     maxWidth: sizes.dialogMaxWidth,
     maxHeight: "85%",
+    overflow: "hidden",
     borderRadius: radius.hero,
   },
   content: { padding: spacing.xl, gap: spacing.lg },

@@ -41,5 +41,5 @@ export function EmptyState({ title, message, pose = "thinking", action }: EmptyS
 const styles = StyleSheet.create({
   container: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg },
   circle: { padding: spacing.xxl, marginBottom: spacing.sm, borderRadius: radius.pill },
-  action: { minWidth: "70%", marginTop: spacing.md },
+  action: { width: "100%", maxWidth: sizes.actionMaxWidth, marginTop: spacing.md },
 });

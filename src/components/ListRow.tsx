@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { layout, sizes, spacing } from "@/theme";
+import { spacing } from "@/theme";
 
+import { AdaptiveRow } from "./AdaptiveRow";
 import { AppText } from "./AppText";
 import { PressableCard } from "./Card";
 import { Icon } from "./Icon";
@@ -16,14 +17,10 @@ interface RowContentProps {
 
 export function RowContent({ title, subtitle, leading, trailing }: RowContentProps) {
   return (
-    <View style={[layout.row, styles.content]}>
-      {leading}
-      <View style={layout.fill}>
-        <AppText variant="strong">{title}</AppText>
-        {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}
-      </View>
-      {trailing}
-    </View>
+    <AdaptiveRow leading={leading} trailing={trailing}>
+      <AppText variant="strong">{title}</AppText>
+      {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}
+    </AdaptiveRow>
   );
 }
 
@@ -60,5 +57,4 @@ export function RadioRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
-  content: { minHeight: sizes.tile },
 });

@@ -5,6 +5,7 @@ import { formatDecimal } from "@/domain/french-numbers";
 import { MAX_MARK } from "@/domain/scoring";
 import { layout, sizes, spacing, useColors, type ToneName } from "@/theme";
 
+import { AdaptiveRow } from "./AdaptiveRow";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { ProgressBar } from "./ProgressBar";
@@ -23,45 +24,46 @@ export function PaperMarkRow({ paper, score20, fractionDigits, tone, warning }: 
   const colors = useColors();
   const mark = formatDecimal(score20, fractionDigits);
   const label = `${paper.name}, coefficient ${paper.coefficient}, ${mark} sur ${MAX_MARK}`;
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={warning ? `${label}. ${warning}` : label}
-      style={layout.row}
-    >
-      <SubjectIcon subjectId={paper.subjectId} />
-      <View style={styles.details}>
-        <View style={layout.tightRow}>
-          <AppText variant="strong" style={layout.fill}>
-            {paper.name}
-            <AppText variant="caption">{`  ×${paper.coefficient}`}</AppText>
+  const footer = (
+    <>
+      <View>
+        <ProgressBar ratio={score20 / MAX_MARK} color={colors[tone].base} />
+        <View
+          style={[
+            styles.tick,
+            {
+              left: `${(100 * paper.eliminatoryMark) / MAX_MARK}%`,
+              backgroundColor: colors.text,
+            },
+          ]}
+        />
+      </View>
+      {warning !== undefined && (
+        <View style={[layout.row, styles.warning]}>
+          <Icon name="alert-circle" size={sizes.smallIcon} color={colors[tone].text} />
+          <AppText variant="strongCaption" color={colors[tone].text} style={layout.fill}>
+            {warning}
           </AppText>
+        </View>
+      )}
+    </>
+  );
+  return (
+    <View accessible role="group" aria-label={warning ? `${label}. ${warning}` : label}>
+      <AdaptiveRow
+        leading={<SubjectIcon subjectId={paper.subjectId} />}
+        trailing={
           <AppText variant="heading" color={warning && colors[tone].text}>
             {mark}
           </AppText>
-        </View>
-        <View>
-          <ProgressBar ratio={score20 / MAX_MARK} color={colors[tone].base} />
-          <View
-            style={[
-              styles.tick,
-              {
-                left: `${(100 * paper.eliminatoryMark) / MAX_MARK}%`,
-                backgroundColor: colors.text,
-              },
-            ]}
-          />
-        </View>
-        {warning !== undefined && (
-          <View style={[layout.row, styles.warning]}>
-            <Icon name="alert-circle" size={sizes.smallIcon} color={colors[tone].text} />
-            <AppText variant="strongCaption" color={colors[tone].text} style={layout.fill}>
-              {warning}
-            </AppText>
-          </View>
-        )}
-      </View>
+        }
+        footer={footer}
+      >
+        <AppText variant="strong">
+          {paper.name}
+          <AppText variant="caption">{` ×${paper.coefficient}`}</AppText>
+        </AppText>
+      </AdaptiveRow>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useIsNarrowScreen } from "@/hooks/use-screen-size";
+import { useIsNarrowScreen, useIsTextLarge } from "@/hooks/use-screen-size";
 import { durations, layout, radius, sizes, useColors, type ToneName } from "@/theme";
 import type { MascotPose } from "@/theme/mascot";
 
@@ -23,6 +23,7 @@ interface ResultHeroProps {
 export function ResultHero({ tone, title, score, children }: ResultHeroProps) {
   const colors = useColors();
   const mascotSize = useIsNarrowScreen() ? sizes.smallMascot : sizes.mascot;
+  const isTextLarge = useIsTextLarge();
   const scale = useSharedValue(0.6);
   const animatedScale = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   useEffect(
@@ -45,9 +46,11 @@ export function ResultHero({ tone, title, score, children }: ResultHeroProps) {
             </AppText>
           )}
         </View>
-        <Animated.View style={animatedScale}>
-          <Mascot pose={POSES[tone] ?? "thinking"} size={mascotSize} />
-        </Animated.View>
+        {!isTextLarge && (
+          <Animated.View style={animatedScale}>
+            <Mascot pose={POSES[tone] ?? "thinking"} size={mascotSize} />
+          </Animated.View>
+        )}
       </View>
       {children}
     </Card>

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { layout, radius, sizes, spacing, useColors } from "@/theme";
+import { layout, radius, sizes, useColors } from "@/theme";
 
 import { AppText } from "./AppText";
 
@@ -63,7 +63,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    paddingHorizontal: spacing.xs,
     borderRadius: radius.button,
     borderWidth: sizes.border,
     borderColor: "transparent",

@@ -42,6 +42,7 @@ export function Sheet({ title, footer, children, onClose }: SheetProps) {
           styles.sheet,
           {
             backgroundColor: colors.screen,
+            borderColor: colors.outline,
             marginTop: insets.top + spacing.lg,
             paddingBottom: insets.bottom,
           },
@@ -76,6 +77,7 @@ const styles = StyleSheet.create({
   sheet: {
     ...centeredColumn,
     flexShrink: 1,
+    borderTopWidth: sizes.border,
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
   },

@@ -4,7 +4,7 @@ import { sizes, spacing } from "./metrics";
 
 /** Layout styles that most components need. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   tightRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },

@@ -19,6 +19,7 @@ export const sizes = {
   largeMascot: 168,
   sign: 152,
   chart: 168,
+  actionMaxWidth: 260,
   dialogMaxWidth: 420,
   contentMaxWidth: 640,
 } as const;

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from "react-native";
 
+import { AdaptiveRow } from "@/components/AdaptiveRow";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
@@ -22,15 +23,14 @@ function WeakSubjectRow({ subject, mastery }: SubjectProgress) {
       }
       style={({ pressed }) => [layout.row, styles.row, pressed && layout.pressedDim]}
     >
-      <SubjectIcon subjectId={subject.id} />
-      <View style={styles.details}>
-        <View style={layout.tightRow}>
-          <AppText variant="strong" style={layout.fill}>
-            {subject.name}
-          </AppText>
-          <MasteryText mastery={mastery} subjectId={subject.id} />
-        </View>
-        <ProgressBar ratio={mastery ?? 0} color={colors.subjects[subject.id]} />
+      <View style={layout.fill}>
+        <AdaptiveRow
+          leading={<SubjectIcon subjectId={subject.id} />}
+          trailing={<MasteryText mastery={mastery} subjectId={subject.id} />}
+          footer={<ProgressBar ratio={mastery ?? 0} color={colors.subjects[subject.id]} />}
+        >
+          <AppText variant="strong">{subject.name}</AppText>
+        </AdaptiveRow>
       </View>
       <Icon name="chevron-forward" size={sizes.smallIcon} />
     </Pressable>
@@ -81,5 +81,4 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginBottom: spacing.sm,
   },
-  details: { flex: 1, gap: spacing.xs },
 });

@@ -17,7 +17,7 @@ export function TopicRow({ topic: { id, title, subjectId, questionCount } }: { t
       subtitle={
         stats.length === 0
           ? formatCount(questionCount, "question")
-          : `${formatCount(stats.length, "question vue", "questions vues")} sur ${questionCount}`
+          : `${formatCount(stats.length, "question vue", "questions vues")} sur ${questionCount}`
       }
       leading={<SubjectIcon subjectId={subjectId} />}
       trailing={

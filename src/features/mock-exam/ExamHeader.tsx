@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { HeaderBar } from "@/components/Header";
 import { IconButton } from "@/components/IconButton";
+import { useIsTextLarge } from "@/hooks/use-screen-size";
 import { layout, spacing } from "@/theme";
 
 import { LeaveExamDialog } from "./LeaveExamDialog";
@@ -22,19 +23,19 @@ export const ExamHeader = memo(function ExamHeader({
   paperCount,
   deadline,
 }: ExamHeaderProps) {
+  const hasRoomForTitle = !useIsTextLarge() || deadline === null;
   const [isLeaving, setIsLeaving] = useState(false);
   return (
     <HeaderBar>
       <IconButton icon="close" label="Quitter" onPress={() => setIsLeaving(true)} />
       <View style={layout.fill}>
-        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.2}>
-          {title}
-        </AppText>
+        {hasRoomForTitle && (
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+        )}
         {paperCount > 1 && (
-          <AppText
-            variant="caption"
-            maxFontSizeMultiplier={1.2}
-          >{`Matière ${paperIndex + 1} sur ${paperCount}`}</AppText>
+          <AppText variant="caption">{`Matière ${paperIndex + 1} sur ${paperCount}`}</AppText>
         )}
       </View>
       {deadline !== null && (

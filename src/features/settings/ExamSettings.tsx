@@ -1,7 +1,6 @@
 import { useState } from "react";
-import { View } from "react-native";
 
-import { IconButton } from "@/components/IconButton";
+import { Chip } from "@/components/Chip";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { ExamDatePicker } from "@/features/profile/ExamDatePicker";
@@ -11,7 +10,6 @@ import { formatDepartment, TRACK_NAMES } from "@/lib/labels";
 import { useStackNavigation } from "@/lib/navigation";
 import { useServices } from "@/lib/services";
 import { useActions, useProfile } from "@/store/use-store";
-import { layout } from "@/theme";
 
 export function ExamSettings() {
   const navigation = useStackNavigation();
@@ -35,23 +33,16 @@ export function ExamSettings() {
           onPress={() => navigation.navigate("DepartmentPicker")}
         />
       )}
-      <View style={layout.tightRow}>
-        <View style={layout.fill}>
-          <ListRow
-            title="Date de l’examen"
-            subtitle={examDay === null ? "Non fixée" : formatDate(examDay)}
-            leading={<IconTile icon="calendar" />}
-            onPress={() => setOverlay("DATE")}
-          />
-        </View>
-        {examDay !== null && (
-          <IconButton
-            icon="close-circle"
-            label="Retirer la date"
-            onPress={() => setExamDay(null)}
-          />
-        )}
-      </View>
+
+      <ListRow
+        title="Date de l’examen"
+        subtitle={examDay === null ? "Non fixée" : formatDate(examDay)}
+        leading={<IconTile icon="calendar" />}
+        onPress={() => setOverlay("DATE")}
+      />
+      {examDay !== null && (
+        <Chip icon="close-circle" label="Retirer la date" onPress={() => setExamDay(null)} />
+      )}
       {overlay === "TRACK" && <TrackSwitcherSheet onClose={() => setOverlay(null)} />}
       {overlay === "DATE" && <ExamDatePicker onClose={() => setOverlay(null)} />}
     </>
