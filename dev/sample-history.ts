@@ -76,6 +76,7 @@ export function buildSampleHistory(services: StoreServices, options: SampleOptio
       dailyReviewDays: {},
     },
     localFares: [],
+    activeSessionIds: [],
     bookmarks: buildBookmarks(sessions),
     stats: Object.values(statsByTopic).flat(),
     draws: [...new Map(exams.flatMap(listDraws).map((draw) => [draw.questionId, draw])).values()],

@@ -136,7 +136,15 @@ export class Repository {
       const localFares = await this.shards.readShard(LOCAL_FARES);
       const bookmarks = shouldDeleteBookmarks ? [] : await readCollection(this.shards, BOOKMARKS);
       await this.switchGeneration(
-        { profile, localFares, bookmarks, stats: [], draws: [], sessions: [] },
+        {
+          profile,
+          localFares,
+          bookmarks,
+          stats: [],
+          draws: [],
+          sessions: [],
+          activeSessionIds: [],
+        },
         shouldDeleteBookmarks ? [LOCAL_FARES.name] : [LOCAL_FARES.name, BOOKMARKS.name],
       );
     });

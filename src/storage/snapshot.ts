@@ -18,7 +18,7 @@ import {
   type Collection,
 } from "./shards";
 
-/** All of a candidate's data. The history and the active index are derived from `sessions`. */
+/** All of a candidate's data. The history is derived from `sessions`. */
 export const snapshotSchema = z.object({
   profile: PROFILE.schema,
   localFares: z.array(LOCAL_FARES.schema),
@@ -26,6 +26,7 @@ export const snapshotSchema = z.object({
   stats: z.array(STATS.schema),
   draws: z.array(DRAWS.schema),
   sessions: z.array(SESSIONS.schema),
+  activeSessionIds: z.array(ACTIVE_SESSION_IDS.schema),
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;
 
@@ -56,6 +57,7 @@ export async function readSnapshot(
     stats: await readCollection(shards, STATS),
     draws: await readCollection(shards, DRAWS),
     sessions: await readCollection(shards, SESSIONS),
+    activeSessionIds: await shards.readShard(ACTIVE_SESSION_IDS),
   };
 }
 
@@ -68,13 +70,18 @@ function partitionRecords<Item>(collection: Collection<Item>, records: Item[]): 
 
 export function splitSnapshot(snapshot: Snapshot): ShardContent[] {
   const { sessions } = snapshot;
+  // Sessions in progress are added again, in case a corrupt index had lost them.
+  const activeSessionIds = new Set([
+    ...snapshot.activeSessionIds,
+    ...sessions.filter(isInProgress).map(({ id }) => id),
+  ]);
   return [
     ...partitionRecords(SESSIONS, sessions),
     ...partitionRecords(HISTORY, sessions.filter(belongsInHistory).map(summarizeSession)),
     ...partitionRecords(STATS, snapshot.stats),
     ...partitionRecords(DRAWS, snapshot.draws),
     ...partitionRecords(BOOKMARKS, snapshot.bookmarks),
-    { name: ACTIVE_SESSION_IDS.name, records: sessions.filter(isInProgress).map(({ id }) => id) },
+    { name: ACTIVE_SESSION_IDS.name, records: [...activeSessionIds] },
     { name: LOCAL_FARES.name, records: snapshot.localFares },
     // Last, because its presence marks the generation as complete.
     { name: PROFILE.name, records: [snapshot.profile] },

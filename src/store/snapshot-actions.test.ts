@@ -12,6 +12,7 @@ test("a reset keeps only the profile, the bookmarks and the local fares", async 
   expect((await harness.readBackup()).data).toEqual({
     ...data,
     sessions: [],
+    activeSessionIds: [],
     stats: [],
     draws: [],
   });

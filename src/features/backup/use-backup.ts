@@ -16,7 +16,7 @@ const REJECTION_MESSAGES: Record<BackupRejection, string> = {
   EMPTY: "Ce fichier est vide. Exportez de nouveau votre sauvegarde.",
   FOREIGN: "Ce fichier n’est pas une sauvegarde de Casquette.",
   TRUNCATED:
-    "Cette sauvegarde est incomplète : son transfert a peut-être été interrompu. Envoyez-la de nouveau.",
+    "Cette sauvegarde est incomplète ou abîmée : son transfert a peut-être été interrompu. Envoyez-la de nouveau.",
   NEWER_VERSION:
     "Cette sauvegarde vient d’une version plus récente de Casquette. Mettez l’application à jour.",
   INVALID_DATA: "Le contenu de cette sauvegarde a été modifié ou abîmé. Exportez-la de nouveau.",
