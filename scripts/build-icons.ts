@@ -15,16 +15,17 @@ const MASCOT = drawMascot("happy");
 const BACKGROUND = `
 <linearGradient id="background" x2="1" y2="1"><stop stop-color="#4C83FF"/><stop offset="1" stop-color="#2559E8"/></linearGradient>
 <rect width="200" height="200" fill="url(#background)"/>`;
-// The cap alone, because the whole mascot is not recognisable in one colour.
-const CAP_SILHOUETTE = `
-<path fill-rule="evenodd" d="M10 82q6-38 90-38t90 38q0 12-18 22H28q-18-10-18-22zM100 62a14 14 0 1 0 .1 0z"/>
-<rect x="28" y="110" width="144" height="12" rx="4"/><path d="M20 128h160q-9 26-80 26t-80-26z"/>`;
+// One colour, with the windscreen, the headlights, the cap band and the mouth cut out.
+const MASK = MASCOT.replace(/fill="#(FFF|FFF0B8|EAF4FF)"/g, 'fill="black"')
+  .replace(/fill="#\w+"/g, 'fill="white"')
+  .replace(/stroke="#\w+"/g, 'stroke="black"');
+const SILHOUETTE = `<mask id="mascot">${MASK}</mask><rect width="200" height="200" mask="url(#mascot)"/>`;
 
 // Android crops adaptive and splash icons to a circle of about 60 % of their width.
 const DRAWINGS = {
   icon: BACKGROUND + scaleDrawing(MASCOT, 0.8),
   "adaptive-icon": scaleDrawing(MASCOT, 0.52),
-  "monochrome-icon": scaleDrawing(CAP_SILHOUETTE, 0.52),
+  "monochrome-icon": scaleDrawing(SILHOUETTE, 0.52),
   "splash-icon": scaleDrawing(MASCOT, 0.8),
 };
 

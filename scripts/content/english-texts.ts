@@ -9,8 +9,8 @@ function isEnglish(text: string, { english, french }: Dictionaries): boolean {
   const englishWordCount = words.filter((word) => english.has(word)).length;
   const frenchWordCount = words.filter((word) => french.has(word)).length;
   if (englishWordCount !== frenchWordCount) return englishWordCount > frenchWordCount;
-  // Words of both languages ("car", "on") are quoted as English, unless the typography is French.
-  return !/[àâçéèêëîïôùûœ\u00a0]/i.test(text);
+  // Words of both languages ("car", "on") are quoted as English, unless something marks them as French.
+  return !/[àâçéèêëîïôùûœ\u00a0]|\b(le|la|les|de|du|un|une)\b/i.test(text);
 }
 
 function listQuotations(text: string): string[] {
