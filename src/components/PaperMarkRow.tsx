@@ -59,7 +59,7 @@ export function PaperMarkRow({ paper, score20, fractionDigits, tone, warning }: 
         }
         footer={footer}
       >
-        <AppText variant="strong">
+        <AppText variant="strongCaption">
           {paper.name}
           <AppText variant="caption">{` ×${paper.coefficient}`}</AppText>
         </AppText>

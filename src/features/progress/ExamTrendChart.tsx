@@ -67,7 +67,7 @@ export function ExamTrendChart({ summaries }: { summaries: SessionSummary[] }) {
           ]}
           area
           labelStrategy="hide"
-          formatYLabel={formatNumber}
+          formatYLabel={(value) => `${formatNumber(value)}  `}
           dots={{ radius: 5, fill: colors.card, stroke: colors.brand.text, strokeWidth: 3 }}
           referenceLines={[
             {

@@ -31,7 +31,8 @@ const APPEARANCES: Record<
 };
 
 interface OptionCardProps {
-  letter: string;
+  /** Null leaves the width to the text. */
+  letter: string | null;
   text: string;
   state: OptionState;
   /** Undefined once the question is corrected. */
@@ -53,17 +54,19 @@ export function OptionCard({ letter, text, state, onPress }: OptionCardProps) {
       onPress={onPress}
       style={[layout.row, styles.card]}
     >
-      <View
-        style={[
-          layout.centered,
-          styles.letter,
-          { backgroundColor: letterTone?.base ?? colors.muted },
-        ]}
-      >
-        <AppText variant="strongCaption" color={letterTone?.onBase ?? colors.secondaryText}>
-          {letter}
-        </AppText>
-      </View>
+      {letter !== null && (
+        <View
+          style={[
+            layout.centered,
+            styles.letter,
+            { backgroundColor: letterTone?.base ?? colors.muted },
+          ]}
+        >
+          <AppText variant="strongCaption" color={letterTone?.onBase ?? colors.secondaryText}>
+            {letter}
+          </AppText>
+        </View>
+      )}
       <AppText variant="strong" style={layout.fill}>
         {text}
       </AppText>

@@ -4,6 +4,7 @@ import { AppText } from "@/components/AppText";
 import { getOptionLetter, shuffleOptions } from "@/domain/answers";
 import { toggleItem } from "@/domain/arrays";
 import type { Question } from "@/domain/content";
+import { useIsTextLarge } from "@/hooks/use-screen-size";
 import { useServices } from "@/lib/services";
 import { layout } from "@/theme";
 
@@ -20,6 +21,7 @@ interface OptionListProps {
 
 export function OptionList({ question, sessionId, selectedOptionIds, onChange }: OptionListProps) {
   const { haptics } = useServices();
+  const isTextLarge = useIsTextLarge();
 
   function getState(optionId: string): OptionState {
     const isSelected = selectedOptionIds.includes(optionId);
@@ -40,7 +42,7 @@ export function OptionList({ question, sessionId, selectedOptionIds, onChange }:
       {shuffleOptions(question, sessionId).map(({ id, text }, index) => (
         <OptionCard
           key={getOptionLetter(index)}
-          letter={getOptionLetter(index)}
+          letter={isTextLarge ? null : getOptionLetter(index)}
           text={text}
           state={getState(id)}
           onPress={onChange && (() => toggleOption(id))}
