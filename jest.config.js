@@ -21,6 +21,8 @@ function defineProject(platform, extensions) {
 
 module.exports = {
   testTimeout: 180_000,
+  // A two-core machine would otherwise run every suite in one process.
+  maxWorkers: 3,
   // Rendered tests (.tsx) run on both platforms. The other tests do not depend on the platform.
   projects: [defineProject("android", "{ts,tsx}"), defineProject("ios", "tsx")],
 };
