@@ -43,7 +43,7 @@ export function AnswerReviewScreen({ navigation, route }: ScreenProps<"AnswerRev
     </ButtonRow>
   );
   return (
-    <Screen header={header} footer={footer} contentKey={question.id}>
+    <Screen header={header} footer={footer}>
       <CorrectedQuestion question={question} session={session} />
     </Screen>
   );

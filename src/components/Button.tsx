@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import {
   layout,
@@ -24,7 +25,10 @@ export interface ButtonProps {
   onPress(): void;
 }
 
-function getButtonColors(colors: Palette, { tone = "brand", isOutlined, isDisabled }: ButtonProps) {
+function getButtonColors(
+  colors: Palette,
+  { tone = "brand", isOutlined, isDisabled }: Partial<ButtonProps>,
+) {
   const { base, baseBorder, onBase, text } = colors[tone];
   if (isDisabled)
     return {
@@ -39,14 +43,15 @@ function getButtonColors(colors: Palette, { tone = "brand", isOutlined, isDisabl
 }
 
 export function Button(props: ButtonProps) {
-  const { label, isSmall, isDisabled, flexGrow, onPress } = props;
-  const colors = getButtonColors(useColors(), props);
+  const { label, tone, isOutlined, isSmall, isDisabled, flexGrow, onPress } = props;
+  const handlePress = useLatestCallback(onPress);
+  const colors = getButtonColors(useColors(), { tone, isOutlined, isDisabled });
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={onPress}
+      onPress={handlePress}
       style={({ pressed }) => [
         layout.centered,
         styles.button,

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { layout, sizes } from "@/theme";
 
@@ -12,11 +13,12 @@ interface IconButtonProps {
 }
 
 export function IconButton({ icon, label, color, onPress }: IconButtonProps) {
+  const handlePress = useLatestCallback(onPress);
   return (
     <Pressable
       role="button"
       aria-label={label}
-      onPress={onPress}
+      onPress={handlePress}
       style={({ pressed }) => [layout.centered, styles.button, pressed && layout.pressedDim]}
     >
       <Icon name={icon} size={sizes.largeIcon} color={color} />

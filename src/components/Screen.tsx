@@ -40,15 +40,10 @@ export function ScreenFrame({ header, footer, hasTabBar, children }: ScreenFrame
   );
 }
 
-interface ScreenProps extends ScreenFrameProps {
-  /** A change scrolls back to the top. */
-  contentKey?: string;
-}
-
-export function Screen({ contentKey, children, ...frameProps }: ScreenProps) {
+export function Screen({ children, ...frameProps }: ScreenFrameProps) {
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollArea contentKey={contentKey}>{children}</ScrollArea>
+      <ScrollArea>{children}</ScrollArea>
     </ScreenFrame>
   );
 }

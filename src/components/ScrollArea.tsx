@@ -1,45 +1,49 @@
-import {
-  createContext,
-  useCallback,
-  useEffect,
-  useRef,
-  type ComponentRef,
-  type PropsWithChildren,
-} from "react";
+import { createContext, useMemo, useRef, type ComponentRef, type PropsWithChildren } from "react";
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from "react-native";
 
 import { centeredColumn, spacing } from "@/theme";
 
 export type ViewInstance = ComponentRef<typeof View>;
 
-/** Scrolls down to a view, now and whenever the keyboard resizes the area. Null clears the target. */
-export const RevealViewContext = createContext<(view: ViewInstance | null) => void>(
-  () => undefined,
-);
+interface ScrollControls {
+  /** Scrolls down to `view`, now and whenever the keyboard resizes the area. Null clears the target. */
+  revealView(view: ViewInstance | null): void;
+  scrollToTop(): void;
+}
 
-export function ScrollArea({ contentKey, children }: PropsWithChildren<{ contentKey?: string }>) {
+export const ScrollAreaContext = createContext<ScrollControls>({
+  revealView: () => undefined,
+  scrollToTop: () => undefined,
+});
+
+export function ScrollArea({ children }: PropsWithChildren) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<ViewInstance>(null);
   const targetRef = useRef<ViewInstance | null>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
 
-  const revealView = useCallback((view: ViewInstance | null) => {
-    targetRef.current = view;
-    if (!view || !contentRef.current) return;
-    view.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const viewport = viewportRef.current;
-      const offset = Math.min(top - spacing.sm, top + height + spacing.lg - viewport.height);
-      if (offset > viewport.offset) scrollViewRef.current?.scrollTo({ y: offset });
-    });
-  }, []);
-
-  useEffect(() => {
-    if (viewportRef.current.offset > 0) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [contentKey]);
+  const controls = useMemo<ScrollControls>(
+    () => ({
+      revealView(view) {
+        targetRef.current = view;
+        if (!view || !contentRef.current) return;
+        view.measureLayout(contentRef.current, (_left, top, _width, height) => {
+          const viewport = viewportRef.current;
+          const offset = Math.min(top - spacing.sm, top + height + spacing.lg - viewport.height);
+          if (offset > viewport.offset) scrollViewRef.current?.scrollTo({ y: offset });
+        });
+      },
+      scrollToTop() {
+        if (viewportRef.current.offset > 0)
+          scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+      },
+    }),
+    [],
+  );
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     viewportRef.current.height = nativeEvent.layout.height;
-    revealView(targetRef.current);
+    controls.revealView(targetRef.current);
   }
 
   return (
@@ -54,7 +58,7 @@ export function ScrollArea({ contentKey, children }: PropsWithChildren<{ content
       }}
     >
       <View ref={contentRef} collapsable={false} style={scrollStyles.content}>
-        <RevealViewContext value={revealView}>{children}</RevealViewContext>
+        <ScrollAreaContext value={controls}>{children}</ScrollAreaContext>
       </View>
     </ScrollView>
   );

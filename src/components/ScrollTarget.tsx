@@ -1,11 +1,11 @@
 import { use, useEffect, useRef, type PropsWithChildren } from "react";
 import { View } from "react-native";
 
-import { RevealViewContext, type ViewInstance } from "./ScrollArea";
+import { ScrollAreaContext, type ViewInstance } from "./ScrollArea";
 
 /** Scrolls its children into view when it mounts. */
 export function ScrollTarget({ children }: PropsWithChildren) {
-  const revealView = use(RevealViewContext);
+  const { revealView } = use(ScrollAreaContext);
   const viewRef = useRef<ViewInstance>(null);
   useEffect(() => {
     revealView(viewRef.current);

@@ -6,7 +6,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { inputText, MAX_FONT_SCALE, radius, sizes, spacing, useColors } from "@/theme";
 
 import { AppText } from "./AppText";
-import { RevealViewContext, type ViewInstance } from "./ScrollArea";
+import { ScrollAreaContext, type ViewInstance } from "./ScrollArea";
 
 interface TextFieldProps extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
   label: string;
@@ -23,7 +23,7 @@ function describeLength(length: number, maxLength: number): string {
 export function TextField({ label, error, onBlur, ...inputProps }: TextFieldProps) {
   const { value, maxLength, multiline } = inputProps;
   const colors = useColors();
-  const revealView = use(RevealViewContext);
+  const { revealView } = use(ScrollAreaContext);
   const fieldRef = useRef<ViewInstance>(null);
   const [isFocused, setIsFocused] = useState(false);
   const neutralBorderColor = isFocused ? colors.brand.base : colors.outline;

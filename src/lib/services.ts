@@ -1,4 +1,4 @@
-import { createContext, use, type ComponentType } from "react";
+import { createContext, type ComponentType } from "react";
 
 import type { CalendarDay } from "@/domain/calendar";
 import type { RandomSource } from "@/domain/random";
@@ -7,6 +7,8 @@ import type { QuestionBank } from "@/question-bank/question-bank";
 import type { PickedFile } from "@/storage/backup-file";
 import type { CrashReporter } from "@/storage/crash-queue";
 import type { Storage } from "@/storage/storage";
+
+import { useRequiredContext } from "./use-required-context";
 
 export interface Speech {
   hasVoice(language: SpeechLanguage): Promise<boolean>;
@@ -56,7 +58,5 @@ export interface Services extends StoreServices {
 export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) throw new Error("useServices was called outside ServicesContext");
-  return services;
+  return useRequiredContext(ServicesContext, "ServicesContext");
 }

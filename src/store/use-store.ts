@@ -1,8 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { createContext, use, useCallback, useSyncExternalStore } from "react";
+import { createContext, useCallback, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 
 import type { Profile } from "@/domain/records";
+import { useRequiredContext } from "@/lib/use-required-context";
 
 import type { Actions, AppStore } from "./create-app-store";
 import { selectProfile } from "./selectors";
@@ -11,9 +12,7 @@ import type { StoreState } from "./state";
 export const StoreContext = createContext<AppStore | null>(null);
 
 function useAppStore(): AppStore {
-  const store = use(StoreContext);
-  if (!store) throw new Error("useAppStore was called outside StoreContext");
-  return store;
+  return useRequiredContext(StoreContext, "StoreContext");
 }
 
 export function useActions(): Actions {

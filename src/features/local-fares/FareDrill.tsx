@@ -72,7 +72,6 @@ export function FareDrill({ fares }: { fares: LocalFares }) {
         />
       }
       footer={<TapGuard step={`${index}:${score}`}>{button}</TapGuard>}
-      contentKey={question.id}
     >
       <QuestionPrompt question={question} />
       <OptionList

@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
-import type { MockExam, SubjectRun } from "@/domain/records";
+
 import { AnswerInput } from "@/features/question/AnswerInput";
 import { QuestionPrompt } from "@/features/question/QuestionPrompt";
 import { useQuestionAt } from "@/features/question/use-question-at";
@@ -10,15 +10,15 @@ import { formatCount } from "@/lib/format";
 import { useActions } from "@/store/use-store";
 import { layout, useColors } from "@/theme";
 
+import { usePaperStep } from "./paper-step";
+
 interface ExamQuestionProps {
-  exam: MockExam;
-  run: SubjectRun;
-  index: number;
   /** Given when the grid is in a sheet. */
   onOpenGrid?(): void;
 }
 
-export function ExamQuestion({ exam, run, index, onOpenGrid }: ExamQuestionProps) {
+export function ExamQuestion({ onOpenGrid }: ExamQuestionProps) {
+  const { exam, run, index } = usePaperStep();
   const colors = useColors();
   const { editExamDraft, toggleFlag } = useActions();
   const { question, isFirstOfPassage } = useQuestionAt(run.questionIds, index);

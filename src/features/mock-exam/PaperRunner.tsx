@@ -1,7 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 
-import { Button } from "@/components/Button";
 import { ButtonRow } from "@/components/ButtonRow";
 import { Screen } from "@/components/Screen";
 import { Sheet } from "@/components/Sheet";
@@ -14,6 +13,8 @@ import { useServices } from "@/lib/services";
 
 import { ExamHeader } from "./ExamHeader";
 import { ExamQuestion } from "./ExamQuestion";
+import { PaperStepContext } from "./paper-step";
+import { PaperButtons } from "./PaperButtons";
 import { QuestionGrid } from "./QuestionGrid";
 import { SubmitPaperDialog } from "./SubmitPaperDialog";
 
@@ -22,22 +23,13 @@ export function PaperRunner({ exam, run }: { exam: MockExam; run: SubjectRun }) 
   const [overlay, setOverlay] = useState<"GRID" | "SUBMIT" | null>(null);
   const isShortScreen = useIsShortScreen();
   const isGridInSheet = useIsKeyboardVisible() || isShortScreen;
-  const isLastQuestion = index === run.questionIds.length - 1;
   useFocusEffect(useServices().acquireWakeLock);
 
-  const selectQuestion = useCallback((selectedIndex: number) => {
+  function selectQuestion(selectedIndex: number): void {
     setIndex(selectedIndex);
     setOverlay(null);
-  }, []);
+  }
 
-  const grid = (
-    <QuestionGrid
-      exam={exam}
-      questionIds={run.questionIds}
-      currentIndex={index}
-      onSelect={selectQuestion}
-    />
-  );
   const header = (
     <ExamHeader
       title={run.paper.name}
@@ -48,43 +40,25 @@ export function PaperRunner({ exam, run }: { exam: MockExam; run: SubjectRun }) 
   );
   const footer = (
     <TapGuard>
-      {!isGridInSheet && grid}
+      {!isGridInSheet && <QuestionGrid />}
       <ButtonRow>
-        <Button
-          label="Terminer la matière"
-          isSmall
-          isOutlined={!isLastQuestion}
-          flexGrow={1}
-          onPress={() => setOverlay("SUBMIT")}
-        />
-        <Button
-          label="Suivant"
-          isSmall={isShortScreen}
-          isDisabled={isLastQuestion}
-          flexGrow={3}
-          onPress={() => setIndex(index + 1)}
-        />
+        <PaperButtons onSubmit={() => setOverlay("SUBMIT")} />
       </ButtonRow>
     </TapGuard>
   );
   return (
-    <>
-      <Screen header={header} footer={footer} contentKey={run.questionIds[index]}>
-        <ExamQuestion
-          exam={exam}
-          run={run}
-          index={index}
-          onOpenGrid={isGridInSheet ? () => setOverlay("GRID") : undefined}
-        />
+    <PaperStepContext value={{ exam, run, index, selectQuestion }}>
+      <Screen header={header} footer={footer}>
+        <ExamQuestion onOpenGrid={isGridInSheet ? () => setOverlay("GRID") : undefined} />
       </Screen>
       {overlay === "GRID" && (
         <Sheet title="Questions" onClose={() => setOverlay(null)}>
-          {grid}
+          <QuestionGrid />
         </Sheet>
       )}
       {overlay === "SUBMIT" && (
         <SubmitPaperDialog exam={exam} run={run} onCancel={() => setOverlay(null)} />
       )}
-    </>
+    </PaperStepContext>
   );
 }

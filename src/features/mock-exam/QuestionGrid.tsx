@@ -4,8 +4,10 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { getDraft, isDraftBlank } from "@/domain/answers";
-import type { MockExam } from "@/domain/records";
+
 import { layout, radius, raisedBorder, sizes, spacing, useColors, type Palette } from "@/theme";
+
+import { useDeferredPaperStep } from "./paper-step";
 
 const COLUMN_COUNT = 7;
 
@@ -56,24 +58,18 @@ const Cell = memo(function Cell(props: CellProps) {
   );
 });
 
-interface QuestionGridProps {
-  exam: MockExam;
-  questionIds: string[];
-  currentIndex: number;
-  onSelect(index: number): void;
-}
-
-export function QuestionGrid({ exam, questionIds, currentIndex, onSelect }: QuestionGridProps) {
+export function QuestionGrid() {
+  const { exam, run, index: currentIndex, selectQuestion } = useDeferredPaperStep();
   return (
     <View style={styles.grid}>
-      {questionIds.map((questionId, index) => (
+      {run.questionIds.map((questionId, index) => (
         <Cell
           key={questionId}
           index={index}
           isCurrent={index === currentIndex}
           isAnswered={!isDraftBlank(getDraft(exam, questionId))}
           isFlagged={exam.flaggedQuestionIds.includes(questionId)}
-          onSelect={onSelect}
+          onSelect={selectQuestion}
         />
       ))}
     </View>

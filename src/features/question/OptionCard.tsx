@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { AppText } from "@/components/AppText";
 import { PressableCard } from "@/components/Card";
@@ -41,6 +42,7 @@ interface OptionCardProps {
 
 export function OptionCard({ letter, text, state, onPress }: OptionCardProps) {
   const colors = useColors();
+  const handlePress = useLatestCallback(() => onPress?.());
   const { tone, icon, isChecked, verdict } = APPEARANCES[state];
   const letterTone = isChecked && tone ? colors[tone] : undefined;
   return (
@@ -51,7 +53,7 @@ export function OptionCard({ letter, text, state, onPress }: OptionCardProps) {
       disabled={!onPress}
       tone={tone}
       isEmphasized
-      onPress={onPress}
+      onPress={handlePress}
       style={[layout.row, styles.card]}
     >
       {letter !== null && (

@@ -1,6 +1,7 @@
-import { memo } from "react";
+import { memo, use, useEffect } from "react";
 
 import { AppText } from "@/components/AppText";
+import { ScrollAreaContext } from "@/components/ScrollArea";
 import type { Question } from "@/domain/content";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useServices } from "@/lib/services";
@@ -19,6 +20,8 @@ export const QuestionPrompt = memo(function QuestionPrompt({
 }: QuestionPromptProps) {
   const { questionBank } = useServices();
   const { passageId, imageId, stem } = question;
+  const { scrollToTop } = use(ScrollAreaContext);
+  useEffect(scrollToTop, [scrollToTop, question.id]);
   // The screen reader's focus stays on the footer button when the question changes.
   useAnnouncement(stem);
   return (

@@ -28,7 +28,9 @@ function listTexts({ question, sessionId, isCorrected }: ReadAloudButtonProps): 
 
 export const ReadAloudButton = memo(function ReadAloudButton(props: ReadAloudButtonProps) {
   const { questionBank } = useServices();
-  const { isSpeaking, errorMessage, startSpeaking, stopSpeaking, dismissError } = useSpeech();
+  const { isSpeaking, errorMessage, startSpeaking, stopSpeaking, dismissError } = useSpeech(
+    `${props.question.id}:${props.isCorrected}`,
+  );
   const startLabel = props.isCorrected ? "Écouter l’explication" : "Écouter la question";
 
   function readAloud(): void {

@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 
 import type { SpeechLanguage, SpeechSegment } from "@/domain/speech-segments";
 import { useAppStateChange } from "@/hooks/use-app-state-change";
@@ -15,8 +15,8 @@ interface SpeechControls {
   dismissError(): void;
 }
 
-/** Speech stops when the component unmounts, its screen loses focus or the app changes state. */
-export function useSpeech(): SpeechControls {
+/** Speech stops when `contentKey` changes, the screen loses focus or the app changes state. */
+export function useSpeech(contentKey: string): SpeechControls {
   const { speech } = useServices();
   const [isSpeaking, setIsSpeaking] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -29,6 +29,7 @@ export function useSpeech(): SpeechControls {
     setIsSpeaking(false);
   }, [speech]);
   useFocusEffect(useCallback(() => stopSpeaking, [stopSpeaking]));
+  useEffect(() => stopSpeaking, [stopSpeaking, contentKey]);
   useAppStateChange(stopSpeaking);
 
   async function speakSegments(segments: SpeechSegment[]): Promise<void> {
