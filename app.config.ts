@@ -58,7 +58,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: "#11162A" },
       },
     ],
-    "./plugins/with-storage-capacity.ts",
+    "./plugins/with-android-storage.ts",
     "./plugins/with-offline-release.ts",
   ],
 };

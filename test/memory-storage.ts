@@ -3,6 +3,14 @@ import type { Storage } from "@/storage/storage";
 /** Android stores a larger value, but cannot read it back. */
 const MAX_READABLE_LENGTH = 2 * 1024 * 1024;
 
+/** Android's Room backend binds one SQL variable per key, and SQLite allows 999 before Android 12. */
+const MAX_KEY_COUNT = 999;
+
+function checkKeyCount(keys: readonly string[]): void {
+  if (keys.length > MAX_KEY_COUNT)
+    throw new Error(`${keys.length} keys exceed the limit of ${MAX_KEY_COUNT} SQL variables`);
+}
+
 /** An in-memory `Storage` with the faults of the real devices. */
 export class MemoryStorage implements Storage {
   /** Total length of the stored values above which a write fails, as on a full disk. */
@@ -41,7 +49,8 @@ export class MemoryStorage implements Storage {
     return value;
   }
 
-  multiGet(keys: readonly string[]): Promise<[string, string | null][]> {
+  async multiGet(keys: readonly string[]): Promise<[string, string | null][]> {
+    checkKeyCount(keys);
     return Promise.all(
       keys.map(async (key): Promise<[string, string | null]> => [key, await this.getItem(key)]),
     );
@@ -67,6 +76,7 @@ export class MemoryStorage implements Storage {
   }
 
   async multiRemove(keys: readonly string[]): Promise<void> {
+    checkKeyCount(keys);
     for (const key of keys) {
       if (!this.consumeWrite()) return new Promise(() => undefined);
       this.cache.delete(key);

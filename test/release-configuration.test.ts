@@ -59,6 +59,24 @@ test("the Android database can grow to 128 MB", () => {
   );
 });
 
+test("Android uses the storage backend that keeps a database it fails to open", () => {
+  expect(readGeneratedFile("android/gradle.properties")).toContain(
+    "AsyncStorage_useNextStorage=true",
+  );
+});
+
+test("AsyncStorage's KSP release matches React Native's Kotlin version", () => {
+  const versionCatalog = readFileSync(
+    "node_modules/react-native/gradle/libs.versions.toml",
+    "utf8",
+  );
+  const [, kotlinVersion] = versionCatalog.match(/^kotlin = "(.+)"$/m);
+
+  expect(readGeneratedFile("android/gradle.properties")).toContain(
+    `AsyncStorage_next_kspVersion=${kotlinVersion}-`,
+  );
+});
+
 test("iOS declares no permission prompt", () => {
   expect(readGeneratedFile("ios/Casquette/Info.plist")).not.toContain("UsageDescription");
 });

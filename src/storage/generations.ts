@@ -54,8 +54,9 @@ export async function removeOtherGenerations(storage: Storage, generation: numbe
   await writePointer(storage, { generation, isCleanupPending: true });
   const keys = await storage.getAllKeys();
   const obsoleteKeys = keys.filter((key) => (parseGeneration(key) ?? generation) !== generation);
-  // AsyncStorage's Android module rejects an empty key list.
-  if (obsoleteKeys.length > 0) await storage.multiRemove(obsoleteKeys);
+  // Before Android 12, SQLite rejects a statement with more than 999 keys.
+  for (const batch of splitIntoChunks(obsoleteKeys, WRITE_BATCH_SIZE))
+    await storage.multiRemove(batch);
   await writePointer(storage, { generation, isCleanupPending: false });
 }
 

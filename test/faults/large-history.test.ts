@@ -20,6 +20,21 @@ test("9,000 answers are all there after a restart", async () => {
   expect(sumBy(harness.stats, ({ seenCount }) => seenCount)).toBe(9000);
 });
 
+test("a reset deletes 1,000 sessions from the storage", async () => {
+  const harness = await StoreHarness.launch();
+  for (let index = 0; index < 1000; index += 1) {
+    harness.answerQuestions(harness.startPractice("A", 1));
+    await harness.actions.flushWrites();
+  }
+
+  await harness.actions.resetProgress(true);
+  await harness.actions.flushWrites();
+
+  expect(await harness.storage.getAllKeys()).not.toContainEqual(
+    expect.stringContaining(":session:"),
+  );
+});
+
 describe("with the stress history", () => {
   let harness;
 
