@@ -3,6 +3,7 @@ import { BackHandler, DeviceEventEmitter, Modal } from "react-native";
 
 import {
   advanceTimers,
+  getButton,
   launchOnboardedApp,
   pressButtons,
   setFontScale,
@@ -11,21 +12,54 @@ import {
 
 const EXAM_PATH = ["Examen blanc", "Commencer l’examen", "Commencer la matière"];
 
+const addBackListener = jest.spyOn(BackHandler, "addEventListener");
+
+async function pressBackButton() {
+  act(() => void addBackListener.mock.lastCall[1]());
+  await advanceTimers();
+}
+
 test.each([
   [["S’entraîner"]],
   [["S’entraîner", "Commencer"]],
   [["Examen blanc"]],
-  [EXAM_PATH],
   [["Fiches"]],
   [["Rechercher"]],
   [["Note estimée"]],
 ])("the back button returns to Home after %j", async (buttonNames) => {
-  const addBackListener = jest.spyOn(BackHandler, "addEventListener");
   await launchOnboardedApp();
   await pressButtons(...buttonNames);
 
-  act(() => void addBackListener.mock.lastCall[1]());
-  await advanceTimers();
+  await pressBackButton();
+
+  expect(screen.getByRole("heading", { name: "Accueil" })).toBeVisible();
+});
+
+test("the back button warns that a paper's time keeps running", async () => {
+  await launchOnboardedApp();
+  await startFirstPaper();
+
+  await pressBackButton();
+
+  expect(screen.getByText(/le temps continue de s’écouler/)).toBeVisible();
+});
+
+test("staying after the back button keeps the paper open", async () => {
+  await launchOnboardedApp();
+  await startFirstPaper();
+  await pressBackButton();
+
+  await pressButtons("Rester");
+
+  expect(getButton("Terminer la matière")).toBeVisible();
+});
+
+test("confirming the back button leaves the paper for Home", async () => {
+  await launchOnboardedApp();
+  await startFirstPaper();
+  await pressBackButton();
+
+  await pressButtons("Reprendre plus tard");
 
   expect(screen.getByRole("heading", { name: "Accueil" })).toBeVisible();
 });

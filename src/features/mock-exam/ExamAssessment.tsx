@@ -1,5 +1,3 @@
-import { useState } from "react";
-
 import { Callout } from "@/components/Callout";
 import { getTypedText } from "@/domain/answers";
 import { FRENCH_SUBJECT_ID } from "@/domain/content";
@@ -9,14 +7,14 @@ import { ProgressHeader } from "@/features/question/ProgressHeader";
 import { SelfAssessment } from "@/features/question/SelfAssessment";
 import { SubjectLabel } from "@/features/question/SubjectLabel";
 import { useQuestionAt } from "@/features/question/use-question-at";
+import { useStackNavigation } from "@/lib/navigation";
 import { useActions } from "@/store/use-store";
 
-import { LeaveExamDialog } from "./LeaveExamDialog";
 import { SpellingPenaltyCard } from "./SpellingPenaltyCard";
 
 export function ExamAssessment({ exam }: { exam: MockExam }) {
   const { assessExamAnswer } = useActions();
-  const [isLeaving, setIsLeaving] = useState(false);
+  const navigation = useStackNavigation();
   const unassessedIds = listUnassessedQuestionIds(exam);
   const { question } = useQuestionAt(unassessedIds, 0);
   const assessedCount = exam.answers.filter(
@@ -34,10 +32,8 @@ export function ExamAssessment({ exam }: { exam: MockExam }) {
       subjectId={question.subjectId}
       index={assessedCount}
       count={assessedCount + unassessedIds.length}
-      onClose={() => setIsLeaving(true)}
-    >
-      {isLeaving && <LeaveExamDialog isClockRunning={false} onCancel={() => setIsLeaving(false)} />}
-    </ProgressHeader>
+      onClose={navigation.goBack}
+    />
   );
   return (
     <SelfAssessment

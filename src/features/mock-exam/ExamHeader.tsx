@@ -1,13 +1,13 @@
-import { memo, useState } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { HeaderBar } from "@/components/Header";
 import { IconButton } from "@/components/IconButton";
 import { useIsTextLarge } from "@/hooks/use-screen-size";
+import { useStackNavigation } from "@/lib/navigation";
 import { layout, spacing } from "@/theme";
 
-import { LeaveExamDialog } from "./LeaveExamDialog";
 import { TimerPill } from "./TimerPill";
 
 interface ExamHeaderProps {
@@ -24,10 +24,10 @@ export const ExamHeader = memo(function ExamHeader({
   deadline,
 }: ExamHeaderProps) {
   const hasRoomForTitle = !useIsTextLarge() || deadline === null;
-  const [isLeaving, setIsLeaving] = useState(false);
+  const navigation = useStackNavigation();
   return (
     <HeaderBar>
-      <IconButton icon="close" label="Quitter" onPress={() => setIsLeaving(true)} />
+      <IconButton icon="close" label="Quitter" onPress={navigation.goBack} />
       <View style={layout.fill}>
         {hasRoomForTitle && (
           <AppText role="heading" variant="heading">
@@ -42,9 +42,6 @@ export const ExamHeader = memo(function ExamHeader({
         <View style={styles.timer}>
           <TimerPill deadline={deadline} />
         </View>
-      )}
-      {isLeaving && (
-        <LeaveExamDialog isClockRunning={deadline !== null} onCancel={() => setIsLeaving(false)} />
       )}
     </HeaderBar>
   );

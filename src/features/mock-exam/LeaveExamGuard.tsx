@@ -1,32 +1,36 @@
+import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useState } from "react";
 
 import { Dialog } from "@/components/Dialog";
 import { useStackNavigation } from "@/lib/navigation";
 import { useActions } from "@/store/use-store";
 
-export function LeaveExamDialog({
-  isClockRunning,
-  onCancel,
-}: {
-  isClockRunning: boolean;
-  onCancel(): void;
-}) {
+/** Asks before leaving the screen, whether by its close button or by Android's back gesture. */
+export function LeaveExamGuard({ isClockRunning }: { isClockRunning: boolean }) {
   const navigation = useStackNavigation();
   const { abandonMockExam } = useActions();
   const [isConfirmingAbandon, setIsConfirmingAbandon] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(true, ({ data }) => setBlockedAction(data.action));
 
-  function leaveExam(): void {
-    onCancel();
-    navigation.goBack();
+  function closeDialog(): void {
+    setBlockedAction(null);
+    setIsConfirmingAbandon(false);
   }
 
+  function leaveExam(action: NavigationAction): void {
+    closeDialog();
+    navigation.dispatch(action);
+  }
+
+  if (!blockedAction) return null;
   if (isConfirmingAbandon) {
     return (
       <Dialog
         title="Abandonner l’examen ?"
         message="Il n’aura pas de résultat et vous ne pourrez pas le reprendre. Les matières terminées resteront dans l’historique."
         actions={[{ label: "Abandonner", tone: "incorrect", onPress: abandonMockExam }]}
-        onCancel={onCancel}
+        onCancel={closeDialog}
       />
     );
   }
@@ -39,7 +43,7 @@ export function LeaveExamDialog({
           : "Le chronomètre est arrêté. Vous pourrez reprendre depuis l’accueil."
       }
       actions={[
-        { label: "Reprendre plus tard", onPress: leaveExam },
+        { label: "Reprendre plus tard", onPress: () => leaveExam(blockedAction) },
         {
           label: "Abandonner l’examen",
           tone: "incorrect",
@@ -48,7 +52,7 @@ export function LeaveExamDialog({
         },
       ]}
       cancelLabel="Rester"
-      onCancel={onCancel}
+      onCancel={closeDialog}
     />
   );
 }
