@@ -1,12 +1,12 @@
 import { z } from "zod";
 
 import { parseJson } from "./json";
-import { snapshotSchema, type Snapshot } from "./snapshot";
+import { snapshotSchema, type ExportedSnapshot } from "./snapshot";
 
 const BACKUP_FORMAT = "casquette-backup";
 const BACKUP_FORMAT_VERSION = 1;
 
-/** A restore holds two generations at once, within Android's 128 MB database. */
+/** A restore holds the file's text and its parsed records in memory at once. */
 export const MAX_BACKUP_MEGABYTES = 60;
 
 const headerSchema = z.object({
@@ -25,13 +25,18 @@ export type BackupRejection =
   "OVERSIZED" | "EMPTY" | "FOREIGN" | "TRUNCATED" | "NEWER_VERSION" | "INVALID_DATA";
 export type BackupReadResult = { backup: Backup } | { rejection: BackupRejection };
 
-export function serializeBackup(data: Snapshot, exportedAt: string): string {
-  return JSON.stringify({
+export function serializeBackup(
+  { sessionTexts, ...records }: ExportedSnapshot,
+  exportedAt: string,
+): string {
+  const textWithoutSessions = JSON.stringify({
     format: BACKUP_FORMAT,
     formatVersion: BACKUP_FORMAT_VERSION,
     exportedAt,
-    data,
+    data: { ...records, sessions: [] },
   });
+  // A replacement function, because a replacement string would expand "$&" in a typed answer.
+  return textWithoutSessions.replace('"sessions":[]', () => `"sessions":[${sessionTexts.join()}]`);
 }
 
 export async function readBackupFile(file: PickedFile): Promise<BackupReadResult> {

@@ -17,7 +17,13 @@ import {
   SESSIONS,
   STATS,
 } from "./shards";
-import { readCollection, readSnapshot, splitSnapshot, type Snapshot } from "./snapshot";
+import {
+  readCollection,
+  readSnapshot,
+  splitSnapshot,
+  type ExportedSnapshot,
+  type Snapshot,
+} from "./snapshot";
 import type { Storage } from "./storage";
 import { WriteQueue } from "./write-queue";
 
@@ -67,7 +73,7 @@ export class Repository {
     return this.queue.runExclusively(() => this.shards.readPartitions(DRAWS, HASH_PARTITIONS));
   }
 
-  async readSnapshot(profile: Profile): Promise<Snapshot> {
+  async readSnapshot(profile: Profile): Promise<ExportedSnapshot> {
     if (!(await this.flushWrites())) throw new Error("Cannot read a snapshot: writes are pending");
     return this.queue.runExclusively(() => readSnapshot(this.shards, profile));
   }

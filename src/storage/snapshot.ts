@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { groupBy, splitIntoChunks } from "@/domain/arrays";
+import type { Session } from "@/domain/records";
 import { belongsInHistory, isInProgress, summarizeSession } from "@/domain/sessions";
 
 import type { ShardContent } from "./generations";
@@ -18,6 +19,11 @@ import {
   type Collection,
 } from "./shards";
 
+/** Keeps the input instead of zod's copy: see "Long histories" in docs/storage.md. */
+const uncopiedSessionSchema = z.custom<Session>(
+  (value) => SESSIONS.schema.safeParse(value).success,
+);
+
 /** All of a candidate's data. The history is derived from `sessions`. */
 export const snapshotSchema = z.object({
   profile: PROFILE.schema,
@@ -25,38 +31,47 @@ export const snapshotSchema = z.object({
   bookmarks: z.array(BOOKMARKS.schema),
   stats: z.array(STATS.schema),
   draws: z.array(DRAWS.schema),
-  sessions: z.array(SESSIONS.schema),
+  sessions: z.array(uncopiedSessionSchema),
   activeSessionIds: z.array(ACTIVE_SESSION_IDS.schema),
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;
 
-const READ_BATCH_SIZE = 200;
+/** A snapshot whose sessions are already JSON texts. */
+export interface ExportedSnapshot extends Omit<Snapshot, "sessions"> {
+  sessionTexts: string[];
+}
+
+const SESSION_BATCH_SIZE = 20;
 
 export async function readCollection<Item>(
   shards: ShardStore,
   collection: Collection<Item>,
 ): Promise<Item[]> {
-  const batches: Item[][] = [];
-  for (const partitions of splitIntoChunks(
-    await shards.listPartitions(collection),
-    READ_BATCH_SIZE,
-  )) {
-    batches.push(await shards.readPartitions(collection, partitions));
+  return shards.readPartitions(collection, await shards.listPartitions(collection));
+}
+
+/** Keeps few parsed sessions alive at once: see "Long histories" in docs/storage.md. */
+async function readSessionTexts(shards: ShardStore): Promise<string[]> {
+  const sessionIds = await shards.listPartitions(SESSIONS);
+  const texts: string[] = [];
+  for (const batch of splitIntoChunks(sessionIds, SESSION_BATCH_SIZE)) {
+    const sessions = await shards.readPartitions(SESSIONS, batch);
+    texts.push(...sessions.map((session) => JSON.stringify(session)));
   }
-  return batches.flat();
+  return texts;
 }
 
 export async function readSnapshot(
   shards: ShardStore,
   profile: Snapshot["profile"],
-): Promise<Snapshot> {
+): Promise<ExportedSnapshot> {
   return {
     profile,
     localFares: await shards.readShard(LOCAL_FARES),
     bookmarks: await readCollection(shards, BOOKMARKS),
     stats: await readCollection(shards, STATS),
     draws: await readCollection(shards, DRAWS),
-    sessions: await readCollection(shards, SESSIONS),
+    sessionTexts: await readSessionTexts(shards),
     activeSessionIds: await shards.readShard(ACTIVE_SESSION_IDS),
   };
 }

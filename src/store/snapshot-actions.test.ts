@@ -120,3 +120,14 @@ test("an export is refused while answers are unsaved", async () => {
 
   await expect(harness.actions.exportBackup()).rejects.toThrow("writes are pending");
 });
+
+test.each(["5 $& 10 $'", '"sessions":[]'])("a backup keeps the typed text %s", async (text) => {
+  const harness = await StoreHarness.launch();
+  const sessionId = harness.startPractice();
+  const [questionId] = harness.state.sessions[sessionId].questionIds;
+  harness.actions.editPracticeDraft(sessionId, questionId, { text });
+
+  const { data } = await harness.readBackup();
+
+  expect(data.sessions[0].drafts[questionId].text).toBe(text);
+});
