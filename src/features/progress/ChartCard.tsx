@@ -16,10 +16,12 @@ interface ChartCardProps {
   title: string;
   trailing?: ReactNode;
   caption?: string;
+  /** Extends the chart over the card's side padding. */
+  isFullWidth?: boolean;
   renderChart(frame: ChartFrame): ReactNode;
 }
 
-export function ChartCard({ title, trailing, caption, renderChart }: ChartCardProps) {
+export function ChartCard({ title, trailing, caption, isFullWidth, renderChart }: ChartCardProps) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const theme: CartesianChartTheme = {
@@ -42,7 +44,7 @@ export function ChartCard({ title, trailing, caption, renderChart }: ChartCardPr
       </View>
       <View
         testID="chart"
-        style={styles.chart}
+        style={[styles.chart, isFullWidth && styles.fullWidth]}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {width > 0 && renderChart({ width, height: sizes.chart, theme })}
@@ -61,4 +63,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   chart: { minHeight: sizes.chart },
+  fullWidth: { marginHorizontal: -spacing.lg },
 });

@@ -9,7 +9,7 @@ import { formatDecimal, formatNumber } from "@/domain/french-numbers";
 import { useOpenMockExam } from "@/features/mock-exam/use-open-mock-exam";
 import { formatCount } from "@/lib/format";
 import { useStudyProgress } from "@/store/use-progress";
-import { spacing, useColors } from "@/theme";
+import { spacing, textVariants, useColors } from "@/theme";
 
 import { ChartCard } from "./ChartCard";
 
@@ -53,7 +53,7 @@ export function ExamTrendChart({ summaries }: { summaries: SessionSummary[] }) {
     <ChartCard
       title="Examens blancs"
       trailing={<Trend averages={averages} />}
-      caption={`Du plus ancien au plus récent. En pointillé : la moyenne requise (${passAverage}).`}
+      caption="Du plus ancien au plus récent."
       renderChart={(frame) => (
         <LineChart
           {...frame}
@@ -72,6 +72,10 @@ export function ExamTrendChart({ summaries }: { summaries: SessionSummary[] }) {
           referenceLines={[
             {
               y: passAverage,
+              label: `Moyenne requise : ${passAverage}`,
+              labelColor: colors.secondaryText,
+              labelFontSize: textVariants.footnote.fontSize,
+              labelPlacement: "auto",
               color: colors.secondaryText,
               strokeDasharray: [spacing.xs, spacing.xs],
             },

@@ -118,6 +118,7 @@ export function MasteryChart({ subjectProgress }: { subjectProgress: SubjectProg
     <ChartCard
       title="Maîtrise par matière"
       caption="Touchez une matière pour la travailler."
+      isFullWidth
       renderChart={renderChart}
     />
   );
