@@ -1,4 +1,9 @@
 const { getDefaultConfig } = require("expo/metro-config");
-const path = require("node:path");
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.resolve(__dirname, "..")] };
+const appConfig = require("../metro.config");
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [appConfig.projectRoot];
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+
+module.exports = config;
