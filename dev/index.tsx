@@ -5,6 +5,7 @@ import { Button, Linking, ScrollView, StyleSheet } from "react-native";
 import type { Services } from "@/lib/services";
 
 import { App } from "../app/App";
+import { BaselineButton } from "./BaselineButton";
 import { SCENARIOS } from "./scenarios";
 import { createStandInServices } from "./stand-ins/create-stand-in-services";
 
@@ -35,6 +36,7 @@ function DevEntry() {
       {Object.entries(SCENARIOS).map(([name, prepareScenario]) => (
         <Button key={name} title={name} onPress={() => openScenario(prepareScenario)} />
       ))}
+      <BaselineButton />
     </ScrollView>
   );
 }
