@@ -36,7 +36,8 @@ test("the explanation is read after Valider", async () => {
   });
 });
 
-test.each(["Passer", "Quitter"])("%s stops the speech", async (buttonName) => {
+test.each(["Passer", "Valider", "Quitter"])("%s stops the speech", async (buttonName) => {
+  await selectCorrectOptions();
   speech.speakSegment.mockImplementation(
     () => new Promise((resolve) => speech.stopSpeaking.mockImplementation(resolve)),
   );
